@@ -1,0 +1,21 @@
+/** Lengths are in Unicode code points. */
+export const LIMITS = {
+  emailLength: 254,
+  nameLength: 40,
+  bioLength: 300,
+  cityLength: 80,
+  noteLength: 60,
+  reportNoteLength: 1000,
+  messageLength: 2000,
+  photos: 6,
+  photoBytes: 15_000_000,
+  photoPixels: 60_000_000,
+  videoBytes: 25_000_000,
+  videoSeconds: 30,
+  feedPage: 30,
+  countPerKm: 99,
+  pingedYou: 100,
+  codeDigits: 6,
+  codeMinutes: 10,
+  codeTries: 5,
+};
