@@ -1,0 +1,50 @@
+const NIGHT = '#080814';
+const CAMERA_USE = 'Tonight uses the camera when you record a video message.';
+const MICROPHONE_USE = 'Tonight uses the microphone when you record a video message.';
+const APP_ID = process.env.APP_ID ?? 'app.tonight.dating';
+
+module.exports = {
+  name: 'Tonight',
+  slug: 'tonight-dating',
+  scheme: 'tonight',
+  version: require('./package.json').version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: APP_ID },
+  android: {
+    package: APP_ID,
+    // Cached chats and feeds stay on the phone.
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.ACCESS_BACKGROUND_LOCATION',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { output: 'single', themeColor: NIGHT },
+  experiments: { baseUrl: '/app' },
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Tonight uses your location to fill in your city and to show who is out nearby. Nobody sees your position.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-camera', { cameraPermission: CAMERA_USE, microphonePermission: MICROPHONE_USE }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Tonight uses the photos that you choose for your profile.',
+        cameraPermission: CAMERA_USE,
+        microphonePermission: MICROPHONE_USE,
+      },
+    ],
+  ],
+};
