@@ -18,8 +18,12 @@ export function cellOf({ lat, lon }) {
   return row * CELL_IDS_PER_ROW + (Math.floor(((lon + 180) / 360) * columns) % columns);
 }
 
+export function rowOf(cell) {
+  return Math.floor(cell / CELL_IDS_PER_ROW);
+}
+
 export function centreOf(cell) {
-  const row = Math.floor(cell / CELL_IDS_PER_ROW);
+  const row = rowOf(cell);
   return { lat: latitudeOfRow(row), lon: (((cell % CELL_IDS_PER_ROW) + 0.5) / columnsInRow(row)) * 360 - 180 };
 }
 

@@ -1,0 +1,67 @@
+import { MINUTE_MS } from '@tonight/rules/durations';
+import { ageGateSchema, codeRequestSchema, emailProofSchema } from '@tonight/rules/schemas/account';
+import { z } from 'zod';
+
+import { passAgeGate } from './ageGate.js';
+import { mailCode, redeemCode } from './emailCodes.js';
+import { emailIdentity, signIn } from './identities.js';
+import { meReply, readMe } from './me.js';
+import { inTransaction, lockMembers } from '../platform/database/transaction.js';
+import { switchOff } from '../status/switchOff.js';
+
+const signInReply = z.object({ token: z.string(), me: meReply });
+
+export default async function accountRoutes(app) {
+  app.post(
+    '/auth/code',
+    {
+      config: { access: 'open' },
+      schema: { body: codeRequestSchema, response: { 200: z.object({ code: z.string().optional() }) } },
+    },
+    async (request) => {
+      const code = await mailCode(app, request.body.email, request.ip);
+      return app.settings.demo ? { code } : {};
+    },
+  );
+
+  app.post(
+    '/auth/signin',
+    { config: { access: 'open' }, schema: { body: emailProofSchema, response: { 200: signInReply } } },
+    async ({ body }) => {
+      await redeemCode(app, body);
+      const { userId, token } = await signIn(app, emailIdentity(body.email));
+      return { token, me: await readMe(app, userId) };
+    },
+  );
+
+  app.post('/auth/signout', { config: { access: 'anyAccount' } }, async ({ member }) => {
+    await inTransaction(app, async (tx) => {
+      await lockMembers(tx, [member.id]);
+      await tx.deleteFrom('sessions').where('tokenHash', '=', member.tokenHash).execute();
+      await switchOff(tx, [member.id]);
+    });
+    app.sockets.disconnectSession(member.tokenHash);
+    app.sockets.tell([member.id], 'me:changed');
+    return {};
+  });
+
+  app.post(
+    '/age',
+    { config: { access: 'signedIn' }, schema: { body: ageGateSchema, response: { 200: meReply } } },
+    async ({ member, body }) => {
+      await passAgeGate(app, member.id, body);
+      return readMe(app, member.id);
+    },
+  );
+
+  app.get('/me', { config: { access: 'signedIn' }, schema: { response: { 200: meReply } } }, (request, reply) => {
+    reply.header('server-time', app.clock.now().toISOString());
+    return readMe(app, request.member.id);
+  });
+
+  app.jobs.every(10 * MINUTE_MS, 'forget expired sign-ins', async () => {
+    for (const table of ['signInCodes', 'sessions']) {
+      await app.db.deleteFrom(table).where('expiresAt', '<=', app.clock.now()).execute();
+    }
+  });
+}

@@ -1,0 +1,28 @@
+import { hash, randomBytes } from 'node:crypto';
+
+import { DAY_MS } from '@tonight/rules/durations';
+
+const SESSION_MS = 180 * DAY_MS;
+const SESSIONS_A_MEMBER = 20;
+
+/** Only this hash is stored, so a copy of the database signs nobody in. */
+export const hashOfToken = (token) => hash('sha256', token, 'base64url');
+
+export function bearerToken(request) {
+  const { authorization = '' } = request.headers;
+  return authorization.slice(0, 7).toLowerCase() === 'bearer ' ? authorization.slice(7) : '';
+}
+
+export async function startSession(tx, userId, now) {
+  const token = randomBytes(32).toString('base64url');
+  const oldest = tx.selectFrom('sessions').select('tokenHash').where('userId', '=', userId);
+  await tx
+    .deleteFrom('sessions')
+    .where('tokenHash', 'in', oldest.orderBy('expiresAt', 'desc').offset(SESSIONS_A_MEMBER - 1))
+    .execute();
+  await tx
+    .insertInto('sessions')
+    .values({ tokenHash: hashOfToken(token), userId, expiresAt: new Date(now.getTime() + SESSION_MS) })
+    .execute();
+  return token;
+}

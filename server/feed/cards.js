@@ -1,0 +1,61 @@
+import { chordSquared, kmOfChordSquared, shownKm } from '@tonight/rules/grid';
+import { WIDEST_RADIUS_KM } from '@tonight/rules/tiers';
+import { ageAt, pingState } from '@tonight/rules/visibility';
+import { z } from 'zod';
+
+import { thumbnailLink } from '../photos/links.js';
+import { linkHour } from '../platform/media/links.js';
+
+const PING_STATES = ['none', 'sent', 'received', 'matched'];
+
+export const cardReply = z.strictObject({
+  id: z.string(),
+  firstName: z.string(),
+  age: z.int(),
+  photoUrl: z.string(),
+  intents: z.array(z.string()),
+  note: z.string().nullable(),
+  visiting: z.strictObject({ from: z.string(), to: z.string() }).nullable(),
+  distanceKm: z.number().min(0.5).multipleOf(0.5).nullable(),
+  ping: z.enum(PING_STATES),
+});
+
+// A card is a part that every viewer shares, kept as JSON text, and one of these endings. Index 0 is a visitor's.
+const ENDINGS = Array.from({ length: WIDEST_RADIUS_KM * 2 + 1 }, (_, halfKms) =>
+  Object.fromEntries(
+    PING_STATES.map((ping) => [ping, JSON.stringify({ distanceKm: halfKms / 2 || null, ping }).slice(1)]),
+  ),
+);
+
+// One character outside ASCII would double the size of the whole reply in memory, and slow its encoding.
+const asAscii = (json) =>
+  json.replace(/[^\0-\x7f]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
+
+function sharedPart(app, person, age, now) {
+  const { id, firstName, intents, note, visiting } = person;
+  const photoUrl = thumbnailLink(app, person.photoKey, now);
+  const json = asAscii(JSON.stringify({ id, firstName, age, photoUrl, intents, note, visiting }));
+  // Through bytes, to get one flat string in place of a chain of slices.
+  return Buffer.from(`,${json.slice(0, -1)},`, 'latin1').toString('latin1');
+}
+
+/** The JSON array of these people's cards, as the viewer sees them. */
+export function cardsJson(app, viewer, people, now) {
+  const hourStamp = linkHour(now) * 256;
+  let json = '';
+  let spot = null;
+  let endings;
+  for (const person of people) {
+    const age = ageAt(person, now);
+    if (person.cardStamp !== hourStamp + age) {
+      person.card = sharedPart(app, person, age, now);
+      person.cardStamp = hourStamp + age;
+    }
+    if (person.spot !== spot) {
+      spot = person.spot;
+      endings = ENDINGS[spot.visitors ? 0 : shownKm(kmOfChordSquared(chordSquared(viewer.spot, spot))) * 2];
+    }
+    json += (json ? person.card : person.card.slice(1)) + endings[pingState(viewer, person)];
+  }
+  return `[${json}]`;
+}

@@ -1,0 +1,65 @@
+import { ADULT_AGE, ageOn, dateOfTurning } from '@tonight/rules/age';
+import { DAY_MS } from '@tonight/rules/durations';
+import { instantAt } from '@tonight/rules/night';
+import { firstNameOf } from '@tonight/rules/text';
+import { matchMasks } from '@tonight/rules/visibility';
+
+const NOBODY = [];
+const NO_UPPER_AGE = 999;
+const intentLists = new Map();
+
+const orNobody = (keys) => (keys.length ? keys : NOBODY);
+const utcDate = (instant) => new Date(instant).toISOString().slice(0, 10);
+
+function sharedIntents(intents) {
+  const name = intents.join();
+  if (!intentLists.has(name)) intentLists.set(name, intents);
+  return intentLists.get(name);
+}
+
+/** MurmurHash3's finaliser: it scatters 32-bit integers and never maps two to one. */
+export function scatter(value) {
+  let bits = Math.imul(value ^ (value >>> 16), 0x85ebca6b);
+  bits = Math.imul(bits ^ (bits >>> 13), 0xc2b2ae35);
+  return bits ^ (bits >>> 16);
+}
+
+/** A member who is on, from their row of `feed_people`, in the shape that the visibility rule reads. */
+export function personOfRow(row, now) {
+  // Every zone is within a day of UTC, so zone arithmetic is needed only around a birthday.
+  const age = ageOn(row.birthDate, utcDate(now - DAY_MS));
+  const birthdayIsNear = ageOn(row.birthDate, utcDate(row.visibleUntil + DAY_MS)) > age;
+  const { offers, seeks } = matchMasks(row);
+
+  // What a page reads comes first, to share cache lines.
+  return {
+    offers,
+    age,
+    olderAt: birthdayIsNear ? instantAt(dateOfTurning(row.birthDate, age + 1), 0, row.timezone) : null,
+    minAge: row.minAge ?? ADULT_AGE,
+    maxAge: row.maxAge ?? NO_UPPER_AGE,
+    visibleUntil: row.visibleUntil,
+    key: row.key,
+    card: '',
+    cardStamp: 0,
+    spot: null,
+    visiting: row.visiting,
+    seeks,
+    // Where this viewer starts among those who share a cell. It is new each night.
+    turn: scatter(scatter(row.key) + Date.parse(row.night) / DAY_MS),
+    // Someone erased leaves a report behind, but no key.
+    hidden: orNobody(row.hidden.filter(Boolean)),
+    pinged: orNobody(row.pinged),
+    pingedBy: orNobody(row.pingedBy),
+    radiusKm: row.radiusKm,
+    goldUntil: row.goldUntil,
+    platinumUntil: row.platinumUntil,
+    id: row.id,
+    firstName: firstNameOf(row.name),
+    photoKey: row.photoKey,
+    intents: sharedIntents(row.intents),
+    note: row.note,
+    // Token hashes, each followed by its expiry.
+    sessions: row.sessions ?? NOBODY,
+  };
+}

@@ -1,0 +1,64 @@
+import { LIMITS } from '@tonight/rules/limits';
+import { radiusQueryField } from '@tonight/rules/schemas/fields';
+import { clampRadius, tierAt } from '@tonight/rules/tiers';
+import { z } from 'zod';
+
+import { cardReply, cardsJson } from './cards.js';
+import { countsPerKm } from './counts.js';
+import { createCursors } from './cursors.js';
+import { nearestFirst, positionOf } from './nearestFirst.js';
+import { maxRadiusOf, pingedYou } from './reach.js';
+
+const config = { access: 'on' };
+const blankAsMissing = (field) => z.preprocess((value) => value || undefined, field.optional());
+
+export const feedSchema = {
+  querystring: z.object({ radiusKm: blankAsMissing(radiusQueryField), cursor: z.string().max(100).optional() }),
+  response: {
+    200: z.strictObject({ radiusKm: z.int(), people: z.array(cardReply), nextCursor: z.string().nullable() }),
+  },
+};
+const countsSchema = { response: { 200: z.object({ perKm: z.array(z.int()) }) } };
+const pingedYouSchema = { response: { 200: z.object({ people: z.array(cardReply) }) } };
+const watchSchema = z.object({ withinKm: z.number({ error: 'Give withinKm as a number of kilometres.' }).min(0) });
+
+export default async function feedRoutes(app) {
+  const { feed, sockets } = app;
+  const cursors = createCursors(app.secrets.key('cursor'));
+  const clockMs = () => app.clock.now().getTime();
+
+  // Text that is already JSON skips the reply's schema, so tests send it back through.
+  const sendJson = (reply, json) =>
+    void reply.type('application/json; charset=utf-8').send(app.settings.checkReplies ? JSON.parse(json) : json);
+
+  app.get('/feed', { config, schema: feedSchema }, ({ viewer, query }, reply) => {
+    const now = clockMs();
+    const radiusKm = clampRadius(query.radiusKm ?? viewer.radiusKm, tierAt(viewer, now));
+    const after = query.cursor ? cursors.open(query.cursor, viewer) : null;
+    // One more than a page shows whether another follows.
+    const people = nearestFirst(feed.people.atlas, viewer, { radiusKm, after, count: LIMITS.feedPage + 1, now });
+    const more = people.length > LIMITS.feedPage && people.pop();
+    const nextCursor = more ? `"${cursors.seal(positionOf(people.at(-1), viewer), viewer)}"` : null;
+    const cards = cardsJson(app, viewer, people, now);
+    sendJson(reply, `{"radiusKm":${radiusKm},"people":${cards},"nextCursor":${nextCursor}}`);
+  });
+
+  app.get('/feed/counts', { config, schema: countsSchema }, ({ viewer }) => {
+    const now = clockMs();
+    return { perKm: countsPerKm(feed.people.atlas, viewer, { radiusKm: maxRadiusOf(viewer, now), now }) };
+  });
+
+  app.get('/pings', { config, schema: pingedYouSchema }, ({ viewer }, reply) => {
+    const now = clockMs();
+    const people = pingedYou(feed.people, viewer, now).slice(0, LIMITS.pingedYou);
+    sendJson(reply, `{"people":${cardsJson(app, viewer, people, now)}}`);
+  });
+
+  sockets.on('feed:watch', watchSchema, async ({ withinKm }, socket) => {
+    // Whatever happened before the watch began isn't news.
+    await feed.catchUp();
+    if (socket.connected) feed.watchers.watch(socket, withinKm);
+  });
+  sockets.on('feed:unwatch', z.unknown(), (payload, socket) => feed.watchers.unwatch(socket));
+  sockets.io.on('connection', (socket) => socket.on('disconnect', () => feed.watchers.unwatch(socket)));
+}

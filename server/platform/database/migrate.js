@@ -1,0 +1,17 @@
+import { readFile, readdir } from 'node:fs/promises';
+
+import { Migrator, sql } from 'kysely';
+
+const FOLDER = new URL('../../migrations/', import.meta.url);
+
+async function getMigrations() {
+  const files = (await readdir(FOLDER)).filter((file) => file.endsWith('.sql'));
+  const run = (file) => async (db) => sql.raw(await readFile(new URL(file, FOLDER), 'utf8')).execute(db);
+  return Object.fromEntries(files.map((file) => [file, { up: run(file) }]));
+}
+
+/** Kysely holds a lock while it migrates, so processes may start together. */
+export async function migrate(db) {
+  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  if (error) throw error;
+}

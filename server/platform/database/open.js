@@ -1,0 +1,61 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+import { StartupProblem } from '../startupProblem.js';
+import { startEmbedded } from './embedded.js';
+import { migrate } from './migrate.js';
+
+const POOL_SIZE = 10;
+const WAIT_MS = 10_000;
+
+const types = new pg.TypeOverrides();
+// A date is a calendar date, not an instant in the server's zone.
+types.setTypeParser(pg.types.builtins.DATE, (date) => date);
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/**
+ * Opens and migrates PostgreSQL, or the embedded database. That one has a single connection, so inside a
+ * transaction use only its handle.
+ */
+export async function openDatabase({ databaseUrl, dataDir }, log) {
+  const embedded = databaseUrl ? null : await startEmbedded(dataDir);
+  const pools = [];
+
+  function newPool(options) {
+    const pool = new pg.Pool({
+      ...(embedded?.poolOptions ?? { connectionString: databaseUrl, keepAlive: true, ...options }),
+      connectionTimeoutMillis: WAIT_MS,
+      types,
+    });
+    pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));
+    // A connection that breaks while checked out also fails its query, which is where that is handled.
+    pool.on('connect', (client) => client.on('error', () => {}));
+    pools.push(pool);
+    return pool;
+  }
+
+  async function close() {
+    await Promise.all(pools.map((pool) => pool.end()));
+    await embedded?.stop();
+  }
+
+  const pool = newPool({ max: POOL_SIZE });
+  const db = new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  try {
+    await migrate(db.withoutPlugins());
+  } catch (error) {
+    await close();
+    throw new StartupProblem(`The database can't be opened: ${error.message || error.code}`, { cause: error });
+  }
+
+  return {
+    db,
+    shared: !embedded,
+    /** Connections that don't queue behind the others, where the database has more than one. */
+    separatePool: (max) => (embedded ? pool : newPool({ max, query_timeout: WAIT_MS, idleTimeoutMillis: 0 })),
+    close,
+  };
+}

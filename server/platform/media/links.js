@@ -1,0 +1,26 @@
+import { randomBytes } from 'node:crypto';
+
+import { HOUR_MS } from '@tonight/rules/durations';
+
+import { sameSecret } from '../secrets.js';
+
+const SIGNATURE_LENGTH = 22;
+
+export const newMediaKey = () => randomBytes(12).toString('hex');
+
+/** Links are the same all through a clock hour, so that they cache, and last until the end of the next. */
+export const linkHour = (now) => Math.floor(now / HOUR_MS);
+
+export function createMediaLinks({ secrets, clock }) {
+  const signature = (name, expires) => secrets.hash('media', `${name} ${expires}`).slice(0, SIGNATURE_LENGTH);
+  return {
+    linkTo(name, now = clock.now()) {
+      const expires = ((linkHour(now) + 2) * HOUR_MS) / 1000;
+      return `/media/${name}?expires=${expires}&sig=${signature(name, expires)}`;
+    },
+    /** Zero for a link that is forged or too old. */
+    secondsLeft(name, { expires, sig }) {
+      return sameSecret(sig, signature(name, expires)) ? Math.max(0, Math.floor(expires - clock.now() / 1000)) : 0;
+    },
+  };
+}
