@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { isModerator, signedOut } from './access.js';
 import { photoLink } from '../photos/links.js';
-import { loadStatus, statusReply, statusView } from '../status/statusView.js';
+import { statusRows, statusReply, statusView } from '../status/statusView.js';
 
 const profileReply = z.object({
   name: z.string(),
@@ -56,7 +56,7 @@ function tripView({ cityId, name, fromDate, toDate, lapsesAt }) {
 export async function readMe(app, userId) {
   const now = app.clock.now();
   const [{ account, status, trip }, profile] = await Promise.all([
-    loadStatus(app.db, userId),
+    statusRows(app.db, userId),
     app.db.selectFrom('profiles').selectAll().where('userId', '=', userId).executeTakeFirst(),
   ]);
   if (!account) throw signedOut();

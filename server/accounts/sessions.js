@@ -13,7 +13,7 @@ export function bearerToken(request) {
   return authorization.slice(0, 7).toLowerCase() === 'bearer ' ? authorization.slice(7) : '';
 }
 
-export async function startSession(tx, userId, now) {
+export async function issueToken(tx, userId, now) {
   const token = randomBytes(32).toString('base64url');
   const oldest = tx.selectFrom('sessions').select('tokenHash').where('userId', '=', userId);
   await tx

@@ -30,8 +30,8 @@ export function createSockets(app, authenticate) {
     connectTimeout: 10 * SECOND_MS,
   });
   if (app.database.shared) {
-    const errorHandler = (err) => app.log.error({ err }, "Socket events can't reach other processes");
-    io.adapter(createAdapter(app.database.separatePool(4), { errorHandler }));
+    const logFailure = (err) => app.log.error({ err }, "Socket events can't reach other processes");
+    io.adapter(createAdapter(app.database.separatePool(4), { errorHandler: logFailure }));
   }
   const events = new Map();
 

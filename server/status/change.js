@@ -3,7 +3,7 @@ import { nightKey } from '@tonight/rules/night';
 import { cappedEnd } from '@tonight/rules/status';
 import { clampRadius, tierAt } from '@tonight/rules/tiers';
 
-import { loadStatus, statusView } from './statusView.js';
+import { statusRows, statusView } from './statusView.js';
 import { switchOff } from './switchOff.js';
 import { assertInGoodStanding } from '../accounts/access.js';
 import { inTransaction, lockMembers } from '../platform/database/transaction.js';
@@ -31,10 +31,10 @@ export async function changeStatus(app, userId, change) {
       throw invalid('Pick an end time that is still to come.', 'endsAt');
     }
     await assertInGoodStanding(tx, userId);
-    let rows = await loadStatus(tx, userId);
+    let rows = await statusRows(tx, userId);
     if (now >= rows.trip?.lapsesAt) {
       await settleLapsedTrip(tx, userId, now);
-      rows = await loadStatus(tx, userId);
+      rows = await statusRows(tx, userId);
     }
 
     const current = statusView(rows, now);

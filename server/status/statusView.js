@@ -12,7 +12,7 @@ export const statusReply = z.object({
 });
 
 /** The rows that decide a member's status. `status` and `trip` may be missing. */
-export async function loadStatus(db, userId) {
+export async function statusRows(db, userId) {
   const rowOf = (table, column) => db.selectFrom(table).selectAll().where(column, '=', userId).executeTakeFirst();
   const [account, status, trip] = await Promise.all([
     rowOf('accounts', 'id'),

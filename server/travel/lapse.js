@@ -1,5 +1,5 @@
 import { inTransaction, lockMembers } from '../platform/database/transaction.js';
-import { loadStatus, statusView } from '../status/statusView.js';
+import { statusRows, statusView } from '../status/statusView.js';
 import { switchOff } from '../status/switchOff.js';
 
 const LAPSE_BATCH = 100;
@@ -9,7 +9,7 @@ const LAPSE_BATCH = 100;
  * they didn't choose to. Call it, with the member locked, before any write that could bring the trip back.
  */
 export async function settleLapsedTrip(tx, userId, now) {
-  const rows = await loadStatus(tx, userId);
+  const rows = await statusRows(tx, userId);
   if (!(now >= rows.trip?.lapsesAt)) return;
   await switchOff(tx, [userId], statusView(rows, now).endedBecause);
   await tx.deleteFrom('trips').where('userId', '=', userId).execute();
