@@ -10,9 +10,11 @@ module.exports = {
   version: require('./package.json').version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID },
   android: {
     package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: NIGHT },
     // Cached chats and feeds stay on the phone.
     allowBackup: false,
     blockedPermissions: [
@@ -22,10 +24,11 @@ module.exports = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
-  web: { output: 'single', themeColor: NIGHT },
+  web: { output: 'single', themeColor: NIGHT, favicon: './assets/icon.png' },
   experiments: { baseUrl: '/app' },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: NIGHT }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-location',

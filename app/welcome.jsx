@@ -1,5 +1,1 @@
-import { Screen } from '@/components/Screen';
-
-export default function Welcome() {
-  return <Screen title="Tonight" />;
-}
+export { WelcomeScreen as default } from '@/components/welcome/WelcomeScreen';

@@ -5,11 +5,11 @@ import { Text } from './Text';
 import { CENTRED } from '@/constants/layout';
 
 /** Says why there is nothing here. Its children are the buttons for what to do next. */
-export function EmptyState({ icon, title, message, style, children }) {
+export function EmptyState({ icon, title, message, level = 2, style, children }) {
   return (
     <View style={[styles.state, style]}>
       {icon && <Icon name={icon} size={46} color="accent" style={styles.icon} />}
-      <Text heading={2} variant="heading" centred>
+      <Text heading={level} variant="heading" centred>
         {title}
       </Text>
       {Boolean(message) && <Text centred>{message}</Text>}

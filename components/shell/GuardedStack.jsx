@@ -3,24 +3,14 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '../ErrorState';
 import { GUTTER } from '@/constants/layout';
-import { useAccount } from '@/contexts/AccountContext';
 import { useMeQuery } from '@/hooks/useMe';
-import { useStore } from '@/hooks/useStore';
+import { STAGE_ROUTES, useStage } from '@/hooks/useStage';
 import { useTheme } from '@/hooks/useTheme';
-import { suspension } from '@/src/services/session';
-
-// The routes that belong to each stage of an account. Any other address leads to the stage's first.
-const STAGES = {
-  ready: ['(member)'],
-  signedOut: ['welcome'],
-};
 
 export function GuardedStack() {
   const { colors } = useTheme();
-  const { accountId } = useAccount();
-  const suspended = useStore(suspension);
+  const { stage } = useStage();
   const me = useMeQuery();
-  const stage = !accountId ? 'signedOut' : suspended ? 'suspended' : me.data?.step;
 
   if (!stage) {
     return (
@@ -35,7 +25,7 @@ export function GuardedStack() {
   }
   return (
     <Stack screenOptions={{ headerShown: false }}>
-      {Object.entries(STAGES).map(([name, routes]) => (
+      {Object.entries(STAGE_ROUTES).map(([name, routes]) => (
         <Stack.Protected key={name} guard={name === stage}>
           {routes.map((route) => (
             <Stack.Screen key={route} name={route} />

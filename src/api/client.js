@@ -4,7 +4,7 @@ import { create, isCancel } from 'axios';
 import { SERVER_URL } from './address';
 import { noteServerTime } from './clock';
 import { reachable } from './reachability';
-import { forgetSession, session, suspension } from '../services/session';
+import { forgetSession, session, suspension, turnedAwayAsMinor } from '../services/session';
 
 const GATEWAY_FAILURES = [502, 503, 504];
 
@@ -59,9 +59,10 @@ api.interceptors.response.use(
     if (isCancel(failure)) throw failure;
     const error = new ApiError(describe(failure));
     if (error.code !== 'timeout') reachable.set(error.code !== 'offline');
+    if (error.code === 'underage') turnedAwayAsMinor.set(true);
     // A late refusal of an earlier account's call says nothing about this one.
     if (bearer() && failure.config?.headers.Authorization === bearer()) {
-      if (error.status === 401) await forgetSession();
+      if (error.status === 401 || error.code === 'underage') await forgetSession();
       if (error.code === 'suspended') suspension.set(error.message);
     }
     throw error;

@@ -12,6 +12,9 @@ export const session = createStore(undefined);
 /** The server's reason while it refuses this account as suspended, else null. */
 export const suspension = createStore(null);
 
+/** True once the server has refused this person as under 18. It keeps no account for them. */
+export const turnedAwayAsMinor = createStore(false);
+
 async function wipeAccountStorage() {
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(ACCOUNT_PREFIX)));

@@ -1,0 +1,1 @@
+export { UnderageScreen as default } from '@/components/onboarding/UnderageScreen';

@@ -1,0 +1,23 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useState } from 'react';
+
+import { ConfirmDialog } from './ConfirmDialog';
+
+/** While `when` holds, leaving the screen by button or gesture asks first. */
+export function DiscardGuard({ when }) {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState(null);
+  usePreventRemove(when, ({ data }) => setLeaving(data.action));
+  return (
+    <ConfirmDialog
+      danger
+      visible={Boolean(leaving)}
+      title="Discard your changes?"
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={() => navigation.dispatch(leaving)}
+      onClose={() => setLeaving(null)}
+    />
+  );
+}

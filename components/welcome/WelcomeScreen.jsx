@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { codeRequestSchema } from '@tonight/rules/schemas/account';
+import { router } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { NightRadar } from './NightRadar';
+import { Button } from '../Button';
+import { ErrorText } from '../ErrorText';
+import { FormField } from '../FormField';
+import { NeonCard } from '../NeonCard';
+import { Screen } from '../Screen';
+import { Text } from '../Text';
+import { Waves } from '../onboarding/Waves';
+import { useConfig } from '@/hooks/useConfig';
+import { useEmailSignIn } from '@/hooks/useEmailSignIn';
+
+export function WelcomeScreen() {
+  const { demo } = useConfig();
+  const { send } = useEmailSignIn();
+  const { control, handleSubmit } = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { email: '' } });
+  const submit = handleSubmit(({ email }) => send.mutate(email, { onSuccess: () => router.navigate('/sign-in') }));
+
+  return (
+    <Screen backdrop={<Waves />} contentStyle={styles.page}>
+      <NeonCard style={styles.hero}>
+        <NightRadar />
+        <Text variant="eyebrow" color="nightLive" style={styles.name}>
+          Tonight
+        </Text>
+        <Text heading variant="poster" color="white">
+          <Text variant="poster" color="nightDim">
+            {'NOT SOMEDAY.\n'}
+          </Text>
+          TONIGHT.
+        </Text>
+        <Text color="nightSoft">
+          {"Meet people who are out when you are. You're hidden until you go on, and it all switches off by 5 AM."}
+        </Text>
+      </NeonCard>
+      <FormField
+        control={control}
+        name="email"
+        label="Email"
+        icon="mail-outline"
+        placeholder="name@example.com"
+        hint={
+          demo
+            ? 'This is the demo: any address works, and no mail is sent.'
+            : "We'll send you a code. There is no password."
+        }
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={submit}
+      />
+      <ErrorText>{send.error?.message}</ErrorText>
+      <Button label="Send me a code" busy={send.isPending} onPress={submit} />
+      <Text variant="small" centred>
+        For adults, 18 and over. New or returning, you start here.
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { justifyContent: 'center', paddingTop: 20 },
+  hero: { gap: 10, padding: 24, overflow: 'hidden' },
+  name: { marginBottom: 140 },
+});
