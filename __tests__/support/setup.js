@@ -1,0 +1,61 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { appStateListeners, resetPhone } from './phone';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('@react-native-community/datetimepicker', () => {
+  const { View } = require('react-native');
+  return {
+    __esModule: true,
+    default: (props) => <View testID="system-picker" {...props} />,
+    DateTimePickerAndroid: { open: jest.fn() },
+  };
+});
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('expo-location', () => require('./phone').locationModule);
+jest.mock('expo-secure-store', () => require('./phone').secureStoreModule);
+jest.mock('expo-image-picker', () => require('./phone').imagePickerModule);
+jest.mock('expo-image-manipulator', () => require('./phone').imageManipulatorModule);
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: require('node:crypto').randomUUID,
+}));
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+
+// A phone streams a `{ uri }` part from its disk; Node needs the bytes.
+jest.mock('@/src/api/fileForm', () => ({
+  async fileForm({ uri, name }) {
+    const form = require('axios').toFormData({});
+    form.append('file', require('node:fs').readFileSync(uri), name);
+    return form;
+  },
+}));
+
+// Only Metro has require.context.
+jest.mock('@/components/shell/backgrounds', () => {
+  const files = require('./folder').folderContext('components', /\.background\.jsx$/);
+  return { BACKGROUNDS: files.keys().map((file) => [file, files(file).default]) };
+});
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// Replies from a real server arrive when they arrive, outside any act().
+const complain = console.error;
+console.error = (first, ...rest) =>
+  /not wrapped in act|not configured to support act/.test(first) || complain(first, ...rest);
+
+AppState.currentState = 'active';
+AppState.addEventListener = (event, listener) => {
+  if (event === 'change') appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+};
+
+beforeEach(async () => {
+  resetPhone();
+  await AsyncStorage.clear();
+});

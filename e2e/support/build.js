@@ -1,0 +1,1 @@
+export { buildWebIfNeeded as default } from '../../scripts/steps/buildWeb.js';

@@ -1,0 +1,16 @@
+const { defineConfig } = require('@playwright/test');
+
+const { launchOptions, PHONE } = require('./e2e/support/chromium.cjs');
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  testMatch: '**/*.spec.js',
+  globalSetup: './e2e/support/build.js',
+  // Each test has a server and a database of its own, which is as much as a small machine holds.
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: { ...PHONE, launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+});
