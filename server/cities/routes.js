@@ -1,0 +1,50 @@
+import { LIMITS } from '@tonight/rules/limits';
+import { latitudeField, longitudeField, nearField, typedText } from '@tonight/rules/schemas/fields';
+import { z } from 'zod';
+
+import { loadGazetteer } from './gazetteer.js';
+
+export const cityReply = z.object({
+  id: z.string(),
+  name: z.string(),
+  region: z.string(),
+  country: z.string(),
+  countryName: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  timezone: z.string(),
+});
+
+export default async function cityRoutes(app) {
+  const gazetteer = await loadGazetteer();
+  const config = { access: 'adult' };
+
+  // A POST, so that the position is in no address for a proxy to log.
+  app.post(
+    '/cities/locate',
+    {
+      config,
+      schema: {
+        body: z.object({ lat: latitudeField, lon: longitudeField }),
+        response: { 200: z.object({ city: cityReply.nullable(), alternatives: z.array(cityReply) }) },
+      },
+    },
+    async ({ body }) => gazetteer.locate(body),
+  );
+
+  app.get(
+    '/cities',
+    {
+      config,
+      schema: {
+        querystring: z.object({
+          q: typedText({ label: 'A city', max: LIMITS.cityLength }).default(''),
+          near: nearField.optional(),
+          districts: z.stringbool({ error: 'Give districts as true or false.' }).optional(),
+        }),
+        response: { 200: z.object({ cities: z.array(cityReply) }) },
+      },
+    },
+    async ({ query: { q, ...options } }) => ({ cities: gazetteer.search(q, options) }),
+  );
+}
