@@ -15,8 +15,10 @@ export const cityReply = z.object({
   timezone: z.string(),
 });
 
+// Outside the plugin, which Fastify gives ten seconds: the first start after an install takes longer.
+const gazetteer = await loadGazetteer();
+
 export default async function cityRoutes(app) {
-  const gazetteer = await loadGazetteer();
   const config = { access: 'adult' };
 
   // A POST, so that the position is in no address for a proxy to log.
