@@ -1,0 +1,48 @@
+// Who may see what in a chat. Every read, write and event goes through these and the `open_chats` view.
+import { sql } from 'kysely';
+
+import { notFound } from '../platform/refusal.js';
+import { notHidden } from '../profiles/people.js';
+
+export const chatsOpenTo = (db, viewerId) => db.selectFrom('openChats as chat').where('chat.viewerId', '=', viewerId);
+
+/** The viewer's row of `open_chats`. Throws the same 404 for a chat that is hidden as for none. */
+export async function requireChat(db, viewerId, chatId) {
+  const chat = await chatsOpenTo(db, viewerId).selectAll().where('id', '=', chatId).executeTakeFirst();
+  if (!chat) throw notFound('chat');
+  return chat;
+}
+
+/**
+ * The messages that a viewer may see, each with `senderName`. Takes a row of `open_chats`, or `sql.ref`s to one.
+ * The sender is looked up message by message, so that a page stops as soon as it is full, however long the chat.
+ */
+export function messagesShownIn(db, { id, viewerId, historyAfter }) {
+  const senderName = sql`(
+    select name from listed_members where id = message.sender_id and ${notHidden(viewerId, sql.ref('message.senderId'))}
+  )`;
+  return db
+    .selectFrom('messages as message')
+    .where('message.chatId', '=', id)
+    .where('message.sentAt', '>', historyAfter)
+    .where(senderName, 'is not', null)
+    .where(
+      sql`not exists (
+        select from reports where reporter_id = ${viewerId} and target_type = 'message' and target_id = message.id
+      )`,
+    )
+    .selectAll('message')
+    .select(senderName.as('senderName'));
+}
+
+/** The ids of everyone who is to hear of a message, its sender included. */
+export async function audienceOf(db, { chatId, senderId, sentAt }) {
+  const seats = await db
+    .selectFrom('openChats as chat')
+    .select('viewerId')
+    .where('id', '=', chatId)
+    .where('historyAfter', '<', sentAt)
+    .where(notHidden(sql.ref('chat.viewerId'), senderId))
+    .execute();
+  return seats.map(({ viewerId }) => viewerId);
+}

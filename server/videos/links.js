@@ -1,0 +1,1 @@
+export const videoLink = (app, videoKey) => app.media.linkTo(videoKey);
