@@ -67,3 +67,16 @@ export function kmBetween(a, b) {
 export function shownKm(km) {
   return Math.max(1, Math.round(km * 2)) / 2;
 }
+
+/** The point `km` away from `start`, setting out on a compass bearing in degrees. */
+export function destination(start, km, bearing) {
+  const angle = km / EARTH_RADIUS_KM;
+  const lat = start.lat * RADIANS;
+  const up = Math.sin(lat) * Math.cos(angle) + Math.cos(lat) * Math.sin(angle) * Math.cos(bearing * RADIANS);
+  const out = Math.cos(lat) * Math.cos(angle) - Math.sin(lat) * Math.sin(angle) * Math.cos(bearing * RADIANS);
+  const east = Math.sin(angle) * Math.sin(bearing * RADIANS);
+  return {
+    lat: Math.atan2(up, Math.hypot(out, east)) / RADIANS,
+    lon: ((start.lon + Math.atan2(east, out) / RADIANS + 540) % 360) - 180,
+  };
+}

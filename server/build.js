@@ -22,7 +22,7 @@ import { createSockets } from './platform/sockets.js';
 /** The whole server, not yet listening. Each feature's `routes.js` is a plugin that finds these parts on `app`. */
 export async function buildServer(settings, { clock = systemClock, checkReplies = false, logStream } = {}) {
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
-  const app = createHttp({ logLevel: settings.logLevel, logStream, checkReplies });
+  const app = createHttp({ ...settings, logStream, checkReplies });
   const database = await openDatabase(settings, app.log);
   app.addHook('onClose', database.close);
 

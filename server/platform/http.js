@@ -1,3 +1,4 @@
+import cors from '@fastify/cors';
 import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
@@ -10,7 +11,7 @@ const JSON_BODY_BYTES = 64_000;
 const errorForLog = ({ name, code, message, stack }) => ({ type: name, code, message, stack });
 
 /** Fastify with our limits, errors and schemas, and no routes yet. */
-export function createHttp({ logLevel, logStream, checkReplies }) {
+export function createHttp({ logLevel, logStream, checkReplies, webOrigins }) {
   const app = Fastify({
     logger: { level: logLevel, stream: logStream, serializers: { err: errorForLog } },
     // A request's address can hold a rough position or a signed link.
@@ -29,6 +30,7 @@ export function createHttp({ logLevel, logStream, checkReplies }) {
     body ? parseJson(request, body, done) : done(null, undefined),
   );
 
+  if (webOrigins) app.register(cors, { origin: webOrigins, methods: '*', exposedHeaders: 'server-time' });
   registerErrors(app);
   protectReplies(app);
   return app;

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 
 const BREATHER_MS = 20;
@@ -9,6 +10,7 @@ const BREATHER_MS = 20;
 export function createJobs(app) {
   const jobs = new Map();
   const stopping = new AbortController();
+  setMaxListeners(0, stopping.signal);
   const rest = (ms) => pause(ms, undefined, { signal: stopping.signal }).catch(() => {});
   let loops = [];
 

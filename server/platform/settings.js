@@ -8,6 +8,7 @@ const secret = z.string().min(32, 'must have 32 characters or more');
 const oneOf = (...values) => z.enum(values, { error: `must be ${values.join(' or ')}` });
 const address = (protocol, example) => z.url({ protocol, error: `must be an address like ${example}` });
 const webAddress = address(/^https?$/, 'https://example.com');
+const commaList = (list) => list.split(',').flatMap((item) => item.trim().toLowerCase() || []);
 const PORT_HELP = 'must be a whole number from 0 to 65535';
 
 const environmentSchema = z.object({
@@ -15,6 +16,7 @@ const environmentSchema = z.object({
   PORT: z.coerce.number({ error: PORT_HELP }).int(PORT_HELP).min(0, PORT_HELP).max(65535, PORT_HELP).default(3000),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: webAddress.optional(),
+  WEB_ORIGINS: z.string().transform(commaList).pipe(z.array(webAddress)).optional(),
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z
     .string()
@@ -28,7 +30,7 @@ const environmentSchema = z.object({
   MODERATOR_EMAILS: z
     .string()
     .default('')
-    .transform((list) => list.split(',').flatMap((email) => email.trim().toLowerCase() || []))
+    .transform(commaList)
     .pipe(z.array(z.string().includes('@', { error: 'must be email addresses, separated by commas' }))),
   BILLING: oneOf('off', 'local').default('off'),
   RATE_LIMITS: oneOf('on', 'off').default('on'),

@@ -1,9 +1,9 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { DAY_MS, SECOND_MS } from '@tonight/rules/durations';
 import { Server } from 'socket.io';
 
 import { refusalOfIssue, toRefusal } from './errors.js';
 import { Refusal } from './refusal.js';
+import { relayBetweenProcesses } from './socketRelay.js';
 
 const PAYLOAD_BYTES = 64_000;
 const EVENTS_A_WINDOW = 300;
@@ -29,10 +29,7 @@ export function createSockets(app, authenticate) {
     maxHttpBufferSize: PAYLOAD_BYTES,
     connectTimeout: 10 * SECOND_MS,
   });
-  if (app.database.shared) {
-    const logFailure = (err) => app.log.error({ err }, "Socket events can't reach other processes");
-    io.adapter(createAdapter(app.database.separatePool(4), { errorHandler: logFailure }));
-  }
+  if (app.database.shared) relayBetweenProcesses(app, io);
   const events = new Map();
 
   io.use((socket, next) =>

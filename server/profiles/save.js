@@ -1,8 +1,10 @@
 import { nextNightEnd } from '@tonight/rules/night';
 
 import { assertInGoodStanding } from '../accounts/access.js';
+import { loadGazetteer } from '../cities/gazetteer.js';
 import { keepOnlyPhotos } from '../photos/library.js';
 import { inTransaction, lockMembers } from '../platform/database/transaction.js';
+import { invalid } from '../platform/refusal.js';
 
 /** A new zone can bring 05:00 forward for a status that is on, but never extends it. */
 async function changeZone(tx, userId, timezone, now) {
@@ -13,6 +15,9 @@ async function changeZone(tx, userId, timezone, now) {
 
 /** Saves the fields given. With `whole`, they are a complete profile, which may be the member's first. */
 export async function saveProfile(app, userId, { timezone, seeAges, ...fields }, { whole }) {
+  if (fields.cityId && !(await loadGazetteer()).byId(fields.cityId)) {
+    throw invalid('Choose a city from the suggestions, or type its name.', 'city');
+  }
   const columns = {
     // A city typed anew is no longer the known city that was stored.
     ...(fields.city && { cityId: null }),

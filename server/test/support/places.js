@@ -1,10 +1,8 @@
-import { EARTH_RADIUS_KM } from '@tonight/rules/grid';
+import { destination } from '@tonight/rules/grid';
 
 export const LISBON = { lat: 38.7139, lon: -9.1394 };
 
-export function kmNorthOf({ lat, lon }, km) {
-  return { lat: lat + (km / EARTH_RADIUS_KM) * (180 / Math.PI), lon };
-}
+export const kmNorthOf = (point, km) => destination(point, km, 0);
 
 let used = 0;
 /** A point hundreds of kilometres from any given before, so that tests sharing a server don't see each other. */
