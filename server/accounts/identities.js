@@ -18,14 +18,15 @@ export function signIn(app, identity) {
   return inTransaction(app, async (tx) => {
     // A first sign-in has no row to lock yet.
     await sql`select pg_advisory_xact_lock(hashtextextended(${identityHash}, 0))`.execute(tx);
-    const bar = await tx.selectFrom('barredIdentities').selectAll().where('identityHash', '=', identityHash).execute();
-    if (bar.length) throw bar[0].reason === 'underage' ? underage() : suspended();
-
     const known = await tx
       .selectFrom('identities')
       .select('userId as id')
       .where((where) => where.and(identity))
       .executeTakeFirst();
+    // Read second, so that a suspended member's deletion, landing between the two reads, shows in one of them.
+    const bar = await tx.selectFrom('barredIdentities').selectAll().where('identityHash', '=', identityHash).execute();
+    if (bar.length) throw bar[0].reason === 'underage' ? underage() : suspended();
+
     const user = known ?? (await tx.insertInto('users').values({ createdAt: now }).returning('id').executeTakeFirst());
     if (!known) {
       await tx

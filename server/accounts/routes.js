@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@tonight/rules/durations';
-import { ageGateSchema, codeRequestSchema, emailProofSchema } from '@tonight/rules/schemas/account';
+import { ageGateSchema, codeRequestSchema, proofSchema } from '@tonight/rules/schemas/account';
 import { z } from 'zod';
 
 import { passAgeGate } from './ageGate.js';
@@ -7,11 +7,18 @@ import { mailCode, redeemCode } from './emailCodes.js';
 import { emailIdentity, signIn } from './identities.js';
 import { meReply, readMe } from './me.js';
 import { inTransaction, lockMembers } from '../platform/database/transaction.js';
+import { offerProvider } from '../providers/offer.js';
 import { switchOff } from '../status/switchOff.js';
 
 const signInReply = z.object({ token: z.string(), me: meReply });
 
 export default async function accountRoutes(app) {
+  const proveByProvider = offerProvider(app);
+  async function proveByEmail(proof) {
+    await redeemCode(app, proof);
+    return emailIdentity(proof.email);
+  }
+
   app.post(
     '/auth/code',
     {
@@ -26,10 +33,10 @@ export default async function accountRoutes(app) {
 
   app.post(
     '/auth/signin',
-    { config: { access: 'open' }, schema: { body: emailProofSchema, response: { 200: signInReply } } },
+    { config: { access: 'open' }, schema: { body: proofSchema, response: { 200: signInReply } } },
     async ({ body }) => {
-      await redeemCode(app, body);
-      const { userId, token } = await signIn(app, emailIdentity(body.email));
+      const identity = await (body.provider === 'oidc' ? proveByProvider(body) : proveByEmail(body));
+      const { userId, token } = await signIn(app, identity);
       return { token, me: await readMe(app, userId) };
     },
   );
@@ -60,7 +67,7 @@ export default async function accountRoutes(app) {
   });
 
   app.jobs.every(10 * MINUTE_MS, 'forget expired sign-ins', async () => {
-    for (const table of ['signInCodes', 'sessions']) {
+    for (const table of ['signInCodes', 'providerAttempts', 'sessions']) {
       await app.db.deleteFrom(table).where('expiresAt', '<=', app.clock.now()).execute();
     }
   });
