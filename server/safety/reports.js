@@ -1,4 +1,5 @@
-import { inTransaction, lockMembers } from '../platform/database/transaction.js';
+import { assertInGoodStanding } from '../accounts/access.js';
+import { afterCommit, inTransaction, lockMembers } from '../platform/database/transaction.js';
 import { invalid, notFound } from '../platform/refusal.js';
 
 export function fileReport(app, reporterId, { targetType, targetId, reason, note }) {
@@ -8,7 +9,9 @@ export function fileReport(app, reporterId, { targetType, targetId, reason, note
     const { accusedId, evidence } = target;
     if (accusedId === reporterId) throw invalid(`You can't report your own ${targetType}.`, 'targetId');
 
-    await lockMembers(tx, [reporterId, accusedId]);
+    const locked = await lockMembers(tx, [reporterId, accusedId]);
+    await assertInGoodStanding(tx, reporterId);
+    if (locked.length < 2) throw notFound(targetType);
     const report = await tx
       .insertInto('reports')
       .values({
@@ -26,5 +29,7 @@ export function fileReport(app, reporterId, { targetType, targetId, reason, note
       .executeTakeFirst();
     if (!report) return;
     await app.lifecycle.announce('reported', tx, { reportId: report.id, reporterId, accusedId, targetType, targetId });
+    if (targetType === 'profile')
+      afterCommit(tx, () => app.sockets.tell([reporterId], 'person:hidden', { id: targetId }));
   });
 }

@@ -3,8 +3,10 @@ import { idField } from '@tonight/rules/schemas/fields';
 import { reportSchema } from '@tonight/rules/schemas/safety';
 import { z } from 'zod';
 
-import { blockMember } from './blocks.js';
+import { blockMember, blockedBy, liftBlock } from './blocks.js';
+import { pageQuery, pageReply } from './paging.js';
 import { fileReport } from './reports.js';
+import { personReply } from '../profiles/people.js';
 
 const BLOCKS = { name: 'blocks', max: 500, windowMs: DAY_MS, message: 'You can block up to 500 people a day.' };
 const REPORTS = { name: 'reports', max: 100, windowMs: DAY_MS, message: 'You can send up to 100 reports a day.' };
@@ -18,6 +20,17 @@ export default async function safetyRoutes(app) {
       return { notices: await blockMember(app, member.id, body.userId) };
     },
   );
+
+  app.get(
+    '/blocks',
+    { schema: { querystring: pageQuery, response: { 200: pageReply('people', personReply) } } },
+    ({ member, query }) => blockedBy(app, member.id, query.cursor),
+  );
+
+  app.delete('/blocks/:userId', { schema: { params: z.object({ userId: idField }) } }, async ({ member, params }) => {
+    await liftBlock(app, member.id, params.userId);
+    return {};
+  });
 
   app.post('/reports', { schema: { body: reportSchema } }, async ({ member, body }) => {
     await app.limit(REPORTS, member.id);
