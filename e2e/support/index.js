@@ -5,7 +5,7 @@
 //     const page = await open(ana, { at: LISBON, path: '/plans' });
 //     await checkScreen(page, 'plans');
 //   });
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
 import { signedInState } from './session.js';
