@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Field, InputBox } from './Field';
+import { FONT } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
 export function PickerField({ mode, icon, label, value, onChange, min, max, hint, error, style }) {
@@ -33,5 +34,6 @@ const INPUT = {
   border: 0,
   outline: 0,
   background: 'none',
-  font: '16px system-ui, sans-serif',
+  fontSize: 16,
+  ...FONT,
 };

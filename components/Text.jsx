@@ -1,6 +1,6 @@
 import { Text as NativeText } from 'react-native';
 
-import { TYPE } from '@/constants/layout';
+import { FONT, TYPE } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
 const USUAL_COLOR = { body: 'soft', small: 'soft', label: 'soft', eyebrow: 'accent' };
@@ -15,6 +15,7 @@ export function Text({ variant = 'body', color, centred, heading, style, ...rest
       maxFontSizeMultiplier={MOST_GROWTH[variant]}
       {...(heading && { role: 'heading', 'aria-level': Number(heading) })}
       style={[
+        FONT,
         TYPE[variant],
         { color: colors[color ?? USUAL_COLOR[variant] ?? 'text'] },
         centred && { textAlign: 'center' },

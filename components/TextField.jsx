@@ -4,6 +4,7 @@ import { StyleSheet, TextInput } from 'react-native';
 
 import { Field, InputBox } from './Field';
 import { Text } from './Text';
+import { FONT } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
 /** `limit` shows a counter that counts as the server does. It never cuts what was typed. */
@@ -59,6 +60,6 @@ export function TextField({
 
 const styles = StyleSheet.create({
   // The box draws the focus ring.
-  input: { flex: 1, minWidth: 0, paddingVertical: 14, fontSize: 16, outlineWidth: 0, outlineStyle: 'solid' },
+  input: { ...FONT, flex: 1, minWidth: 0, paddingVertical: 14, fontSize: 16, outlineWidth: 0, outlineStyle: 'solid' },
   tall: { minHeight: 104, textAlignVertical: 'top' },
 });

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export const GUTTER = 20;
 export const FORM_WIDTH = 560;
 /** The smallest side of anything that can be tapped. */
@@ -8,6 +10,11 @@ export const RADII = { tag: 8, photo: 12, input: 14, card: 16, tile: 18, button:
 
 /** A column that fills a phone and stays readable on a desktop. */
 export const CENTRED = { width: '100%', maxWidth: FORM_WIDTH, alignSelf: 'center' };
+
+/** The system's font. Linux browsers would fall back to one with no heavy weights, so its usual ones are named. */
+export const FONT = Platform.select({
+  web: { fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, "Adwaita Sans", Inter, sans-serif' },
+});
 
 export const TYPE = {
   poster: { fontSize: 36, lineHeight: 40, fontWeight: '900', letterSpacing: -1.5 },

@@ -1,16 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { codeRequestSchema } from '@tonight/rules/schemas/account';
 import { router } from 'expo-router';
-import { useForm } from 'react-hook-form';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { NightRadar } from './NightRadar';
 import { Button } from '../Button';
-import { ErrorText } from '../ErrorText';
-import { FormField } from '../FormField';
 import { NeonCard } from '../NeonCard';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
+import { TextField } from '../TextField';
 import { Waves } from '../onboarding/Waves';
 import { useConfig } from '@/hooks/useConfig';
 import { useEmailSignIn } from '@/hooks/useEmailSignIn';
@@ -18,8 +15,9 @@ import { useEmailSignIn } from '@/hooks/useEmailSignIn';
 export function WelcomeScreen() {
   const { demo } = useConfig();
   const { send } = useEmailSignIn();
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { email: '' } });
-  const submit = handleSubmit(({ email }) => send.mutate(email, { onSuccess: () => router.navigate('/sign-in') }));
+  const [email, setEmail] = useState('');
+  // The server checks the address, which keeps the form libraries out of the web's first load.
+  const submit = () => send.isPending || send.mutate(email, { onSuccess: () => router.navigate('/sign-in') });
 
   return (
     <Screen backdrop={<Waves />} contentStyle={styles.page}>
@@ -38,9 +36,10 @@ export function WelcomeScreen() {
           {"Meet people who are out when you are. You're hidden until you go on, and it all switches off by 5 AM."}
         </Text>
       </NeonCard>
-      <FormField
-        control={control}
-        name="email"
+      <TextField
+        value={email}
+        onChange={setEmail}
+        error={send.error?.message}
         label="Email"
         icon="mail-outline"
         placeholder="name@example.com"
@@ -56,7 +55,6 @@ export function WelcomeScreen() {
         enterKeyHint="send"
         onSubmitEditing={submit}
       />
-      <ErrorText>{send.error?.message}</ErrorText>
       <Button label="Send me a code" busy={send.isPending} onPress={submit} />
       <Text variant="small" centred>
         For adults, 18 and over. New or returning, you start here.
