@@ -7,8 +7,8 @@ import { citiesNamed } from '@/src/api/cities';
 
 const TYPING_PAUSE_MS = 120;
 
-/** The cities that a typed text may mean, best first. */
-export function useCitySearch(text, near) {
+/** The cities that a typed text may mean, best first. `districts` adds parts of cities. */
+export function useCitySearch(text, { near, districts }) {
   const [asked, setAsked] = useState('');
   const wanted = [...text.trim()].slice(0, LIMITS.cityLength).join('');
   useEffect(() => {
@@ -17,8 +17,8 @@ export function useCitySearch(text, near) {
   }, [wanted]);
 
   const query = useQuery({
-    queryKey: ['cities', asked, near?.lat, near?.lon],
-    queryFn: ({ signal }) => citiesNamed(asked, { near, signal }),
+    queryKey: ['cities', asked, near?.lat, near?.lon, districts],
+    queryFn: ({ signal }) => citiesNamed(asked, { near, districts, signal }),
     enabled: Boolean(asked),
     placeholderData: keepPreviousData,
     staleTime: HOUR_MS,

@@ -18,6 +18,9 @@ export default class PhoneEnvironment extends TestEnvironment {
 
   async setup() {
     await super.setup();
+    // A phone never exits, so the app's caches set timers of days. They must not keep Jest alive.
+    this.global.setTimeout = (...timer) => setTimeout(...timer).unref();
+    this.global.setInterval = (...timer) => setInterval(...timer).unref();
     if (this.serverOptions !== 'none') this.server = await startTestServer(JSON.parse(this.serverOptions));
     this.global.process.env.EXPO_PUBLIC_API_URL = this.server?.url ?? 'http://127.0.0.1:0';
     this.global.backend = { server: this.server, matchUp, plainPhoto, ...places };

@@ -52,12 +52,12 @@ function Suggestions({ search: { cities, error, settled, retry }, knownOnly, onP
 }
 
 /** A text field that suggests cities from our gazetteer as you type. */
-export function CitySearch({ label = 'City', value, onChange, near, knownOnly, busy, ...field }) {
+export function CitySearch({ label = 'City', value, onChange, near, districts, knownOnly, busy, ...field }) {
   const { colors } = useTheme();
   const [edited, setEdited] = useState(false);
   const name = value?.name ?? '';
   const typed = edited && !value?.id ? name.trim() : '';
-  const search = useCitySearch(typed, near);
+  const search = useCitySearch(typed, { near, districts });
 
   function pick(city) {
     Keyboard.dismiss();

@@ -10,7 +10,7 @@ const LIGHTS = [
   { ring: 1, angle: 105, color: FIXED.gold },
   { ring: 1, angle: 245, color: FIXED.nightAccent },
   { ring: 2, angle: 160, color: FIXED.nightAccent },
-  { ring: 2, angle: 78, color: FIXED.nightLive },
+  { ring: 2, angle: 62, color: FIXED.nightLive },
 ];
 
 /** The Welcome picture: a moon, and people lighting up around it. It hangs from its parent's top right corner. */
