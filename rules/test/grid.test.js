@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { cellOf, centreOf, destination, kmBetween, roughPosition, shownKm } from '../grid.js';
 import { anyPoint, haversineKm, holds } from './seeded.js';

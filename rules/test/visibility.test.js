@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { GENDERS, INTENTS, storedIntents } from '../choices.js';
 import { textLength } from '../text.js';

@@ -12,7 +12,7 @@ import { POSTGRES_URL, createStorage, temporaryFolder } from './support/storage.
 
 const START_MS = 120_000;
 
-describe('the embedded database', { skip: POSTGRES_URL && 'this run is on PostgreSQL' }, () => {
+describe('the embedded database', { skip: Boolean(POSTGRES_URL) && 'this run is on PostgreSQL' }, () => {
   const cleanUps = [];
   after(async () => {
     for (const cleanUp of cleanUps.reverse()) await cleanUp();

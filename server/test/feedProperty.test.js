@@ -4,7 +4,7 @@ import { describe, it } from 'node:test';
 import { GENDERS, INTENTS } from '@tonight/rules/choices';
 import { destination, roughPosition } from '@tonight/rules/grid';
 import { anyPoint, haversineKm } from '@tonight/rules/test/seeded';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { allPages } from './support/feed.js';
 import { seedMembers } from './support/seed.js';
