@@ -6,8 +6,7 @@
 //   age, olderAt        their age, and the instant at which it goes up by one
 //   minAge, maxAge      the ages that they want to see
 //   visibleUntil        the instant at which they stop being on
-//   hidden              the sorted keys of those whom a block or a report hides from them
-//   pinged, pingedBy    sorted keys
+//   ties                from `tiesOf`: whom they must not be shown, and their pings
 import { GENDERS, INTENTS } from './choices.js';
 
 const bit = (gender, seenGender, intent) =>
@@ -29,16 +28,33 @@ export function matchMasks({ gender, seeGenders, intents }) {
   return { offers, seeks };
 }
 
-function listed(sortedKeys, key) {
+const HIDDEN = 4;
+const SENT = 1;
+const RECEIVED = 2;
+const TIE_KINDS = 8;
+export const PING_STATES = ['none', 'sent', 'received', 'matched'];
+
+/** One sorted list of numbers, each another member's key and what ties the two. It is small and quick to search. */
+export function tiesOf({ hidden, pinged, pingedBy }) {
+  const kinds = new Map();
+  const mark = (keys, kind) => keys.forEach((key) => kinds.set(key, kinds.get(key) | kind));
+  mark(hidden, HIDDEN);
+  mark(pinged, SENT);
+  mark(pingedBy, RECEIVED);
+  return [...kinds].map(([key, kind]) => key * TIE_KINDS + kind).sort((a, b) => a - b);
+}
+
+function tieBetween({ ties }, { key }) {
   let low = 0;
-  let high = sortedKeys.length;
+  let high = ties.length;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (sortedKeys[middle] === key) return true;
-    if (sortedKeys[middle] < key) low = middle + 1;
-    else high = middle;
+    const kind = ties[middle] - key * TIE_KINDS;
+    if (kind < 0) low = middle + 1;
+    else if (kind >= TIE_KINDS) high = middle;
+    else return kind;
   }
-  return false;
+  return 0;
 }
 
 export function ageAt(person, now) {
@@ -58,15 +74,19 @@ export function canSee(viewer, other, now) {
     now < other.visibleUntil &&
     now < viewer.visibleUntil &&
     viewer.key !== other.key &&
-    !listed(viewer.hidden, other.key)
+    (tieBetween(viewer, other) & HIDDEN) === 0
   );
 }
 
 export function pingStateOf(sent, received) {
-  if (sent) return received ? 'matched' : 'sent';
-  return received ? 'received' : 'none';
+  return PING_STATES[(sent ? SENT : 0) | (received ? RECEIVED : 0)];
 }
 
 export function pingState(viewer, other) {
-  return pingStateOf(listed(viewer.pinged, other.key), listed(viewer.pingedBy, other.key));
+  return PING_STATES[tieBetween(viewer, other) & (SENT | RECEIVED)];
+}
+
+/** The keys of those whose ping the viewer hasn't answered. */
+export function unansweredKeys({ ties }) {
+  return ties.filter((tie) => tie % TIE_KINDS === RECEIVED).map((tie) => (tie - RECEIVED) / TIE_KINDS);
 }

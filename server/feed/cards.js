@@ -1,12 +1,10 @@
 import { chordSquared, kmOfChordSquared, shownKm } from '@tonight/rules/grid';
 import { WIDEST_RADIUS_KM } from '@tonight/rules/tiers';
-import { ageAt, pingState } from '@tonight/rules/visibility';
+import { PING_STATES, ageAt, pingState } from '@tonight/rules/visibility';
 import { z } from 'zod';
 
 import { thumbnailLink } from '../photos/links.js';
 import { linkHour } from '../platform/media/links.js';
-
-const PING_STATES = ['none', 'sent', 'received', 'matched'];
 
 export const cardReply = z.strictObject({
   id: z.string(),
@@ -53,7 +51,7 @@ export function cardsJson(app, viewer, people, now) {
     }
     if (person.spot !== spot) {
       spot = person.spot;
-      endings = ENDINGS[spot.visitors ? 0 : shownKm(kmOfChordSquared(chordSquared(viewer.spot, spot))) * 2];
+      endings = ENDINGS[person.visiting ? 0 : shownKm(kmOfChordSquared(chordSquared(viewer.spot, spot))) * 2];
     }
     json += (json ? person.card : person.card.slice(1)) + endings[pingState(viewer, person)];
   }

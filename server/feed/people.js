@@ -44,7 +44,7 @@ export class People {
     if (!row || now >= row.visibleUntil) return { before, after: undefined };
 
     const after = personOfRow(row, now);
-    this.atlas.add(after, row.cell);
+    this.atlas.add(after);
     this.#byId.set(after.id, after);
     this.#byKey.set(after.key, after);
     for (let i = 0; i < after.sessions.length; i += 2) this.#byToken.set(after.sessions[i], after);

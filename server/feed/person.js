@@ -1,14 +1,14 @@
 import { ADULT_AGE, ageOn, dateOfTurning } from '@tonight/rules/age';
 import { DAY_MS } from '@tonight/rules/durations';
+import { centreOf, rowOf, spacePoint } from '@tonight/rules/grid';
 import { instantAt } from '@tonight/rules/night';
 import { firstNameOf } from '@tonight/rules/text';
-import { matchMasks } from '@tonight/rules/visibility';
+import { matchMasks, tiesOf } from '@tonight/rules/visibility';
 
-const NOBODY = [];
-const NO_UPPER_AGE = 999;
+const NONE = [];
+const NO_UPPER_AGE = 255;
 const intentLists = new Map();
 
-const orNobody = (keys) => (keys.length ? keys : NOBODY);
 const utcDate = (instant) => new Date(instant).toISOString().slice(0, 10);
 
 function sharedIntents(intents) {
@@ -24,6 +24,26 @@ export function scatter(value) {
   return bits ^ (bits >>> 16);
 }
 
+/** The locals of a cell, or its visitors. */
+class Spot {
+  constructor(cell, visitors) {
+    const { x, y, z } = spacePoint(centreOf(cell));
+    this.x = x;
+    this.y = y;
+    this.z = z;
+    this.id = cell * 2 + (visitors ? 1 : 0);
+  }
+
+  get cell() {
+    return Math.floor(this.id / 2);
+  }
+
+  /** Orders spots at one distance; the lowest bit is left for the side of the viewer that a spot is on. */
+  get tieBreak() {
+    return (this.id % 2) * 512 + (rowOf(this.cell) % 256) * 2;
+  }
+}
+
 /** A member who is on, from their row of `feed_people`, in the shape that the visibility rule reads. */
 export function personOfRow(row, now) {
   // Every zone is within a day of UTC, so zone arithmetic is needed only around a birthday.
@@ -33,24 +53,21 @@ export function personOfRow(row, now) {
 
   // What a page reads comes first, to share cache lines.
   return {
-    offers,
+    card: '',
+    cardStamp: 0,
+    key: row.key,
     age,
     olderAt: birthdayIsNear ? instantAt(dateOfTurning(row.birthDate, age + 1), 0, row.timezone) : null,
+    spot: new Spot(row.cell, row.visiting),
+    visiting: row.visiting,
     minAge: row.minAge ?? ADULT_AGE,
     maxAge: row.maxAge ?? NO_UPPER_AGE,
     visibleUntil: row.visibleUntil,
-    key: row.key,
-    card: '',
-    cardStamp: 0,
-    spot: null,
-    visiting: row.visiting,
+    offers,
     seeks,
     // Where this viewer starts among those who share a cell. It is new each night.
     turn: scatter(scatter(row.key) + Date.parse(row.night) / DAY_MS),
-    // Someone erased leaves a report behind, but no key.
-    hidden: orNobody(row.hidden.filter(Boolean)),
-    pinged: orNobody(row.pinged),
-    pingedBy: orNobody(row.pingedBy),
+    ties: tiesOf(row),
     radiusKm: row.radiusKm,
     goldUntil: row.goldUntil,
     platinumUntil: row.platinumUntil,
@@ -60,6 +77,6 @@ export function personOfRow(row, now) {
     intents: sharedIntents(row.intents),
     note: row.note,
     // Token hashes, each followed by its expiry.
-    sessions: row.sessions ?? NOBODY,
+    sessions: row.sessions ?? NONE,
   };
 }

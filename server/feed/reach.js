@@ -1,6 +1,6 @@
 import { chordSquared, chordSquaredOfKm } from '@tonight/rules/grid';
 import { TIERS, WIDEST_RADIUS_KM, tierAt } from '@tonight/rules/tiers';
-import { canSee, pingState } from '@tonight/rules/visibility';
+import { canSee, pingState, unansweredKeys } from '@tonight/rules/visibility';
 
 export const WIDEST_REACH = chordSquaredOfKm(WIDEST_RADIUS_KM);
 
@@ -25,7 +25,7 @@ export function canPing(viewer, other, now) {
 
 /** Those with an unanswered ping to the viewer, nearest first. */
 export function pingedYou(people, viewer, now) {
-  return viewer.pingedBy
+  return unansweredKeys(viewer)
     .flatMap((key) => people.withKey(key) ?? [])
     .filter((other) => isShown(viewer, other, -1, now))
     .sort((a, b) => chordSquared(viewer.spot, a.spot) - chordSquared(viewer.spot, b.spot));

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { cardReply, cardsJson } from './cards.js';
 import { countsPerKm } from './counts.js';
 import { createCursors } from './cursors.js';
-import { nearestFirst, positionOf } from './nearestFirst.js';
+import { nearestFirst } from './nearestFirst.js';
 import { maxRadiusOf, pingedYou } from './reach.js';
 
 const config = { access: 'on' };
@@ -35,10 +35,8 @@ export default async function feedRoutes(app) {
     const now = clockMs();
     const radiusKm = clampRadius(query.radiusKm ?? viewer.radiusKm, tierAt(viewer, now));
     const after = query.cursor ? cursors.open(query.cursor, viewer) : null;
-    // One more than a page shows whether another follows.
-    const people = nearestFirst(feed.people.atlas, viewer, { radiusKm, after, count: LIMITS.feedPage + 1, now });
-    const more = people.length > LIMITS.feedPage && people.pop();
-    const nextCursor = more ? `"${cursors.seal(positionOf(people.at(-1), viewer), viewer)}"` : null;
+    const { people, next } = nearestFirst(feed.people.atlas, viewer, { radiusKm, after, count: LIMITS.feedPage, now });
+    const nextCursor = next && `"${cursors.seal(next, viewer)}"`;
     const cards = cardsJson(app, viewer, people, now);
     sendJson(reply, `{"radiusKm":${radiusKm},"people":${cards},"nextCursor":${nextCursor}}`);
   });

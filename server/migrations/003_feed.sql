@@ -49,9 +49,9 @@ select s.user_id as id, m.key, m.name, m.birth_date as "birthDate", m.timezone, 
   epoch_ms(least(s.ends_at, t.lapses_at)) as "visibleUntil",
   case when t.user_id is not null then json_build_object('from', t.from_date, 'to', t.to_date) end as visiting,
   epoch_ms(a.gold_until) as "goldUntil", epoch_ms(a.platinum_until) as "platinumUntil",
-  array(select (select key from users where id = other_id) from hidden_pairs where viewer_id = m.id order by 1) as hidden,
-  array(select (select key from users where id = to_id) from pings where from_id = m.id order by 1) as pinged,
-  array(select (select key from users where id = from_id) from pings where to_id = m.id order by 1) as "pingedBy",
+  array(select (select key from users where id = other_id) from hidden_pairs where viewer_id = m.id) as hidden,
+  array(select (select key from users where id = to_id) from pings where from_id = m.id) as pinged,
+  array(select (select key from users where id = from_id) from pings where to_id = m.id) as "pingedBy",
   (
     select json_agg(part) from sessions, unnest(array[to_json(token_hash), to_json(epoch_ms(expires_at))]) part
     where user_id = m.id

@@ -6,6 +6,8 @@
  *   reported    { reportId, reporterId, accusedId, targetType, targetId }
  *   matchEnded  { matchId, chatId, memberIds }
  *   suspended   { userId }
+ *   reinstated  { userId }
+ *   contentRemoved { targetType, targetId, evidence }
  *   deleted     { userId }                          at once, when the member asks
  *   erasing     { userId }                          just before the member's rows go
  */

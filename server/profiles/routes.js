@@ -3,6 +3,7 @@ import { localDate } from '@tonight/rules/night';
 import { idField } from '@tonight/rules/schemas/fields';
 import { profileChangeSchema, profileSchema } from '@tonight/rules/schemas/profile';
 import { firstNameOf } from '@tonight/rules/text';
+import { PING_STATES } from '@tonight/rules/visibility';
 import { z } from 'zod';
 
 import { listedMemberFor } from './people.js';
@@ -20,7 +21,7 @@ const publicProfileReply = z.strictObject({
   intents: z.array(z.string()),
   city: z.string(),
   photoUrls: z.array(z.string()),
-  ping: z.enum(['none', 'sent', 'received', 'matched']),
+  ping: z.enum(PING_STATES),
 });
 
 async function mayOpen(app, viewerId, id, ping) {
