@@ -26,6 +26,7 @@ jest.mock('expo-crypto', () => ({
   randomUUID: require('node:crypto').randomUUID,
 }));
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+jest.mock('react-native-webview', () => require('./webView'));
 
 // A phone streams a `{ uri }` part from its disk; Node needs the bytes.
 jest.mock('@/src/api/fileForm', () => ({

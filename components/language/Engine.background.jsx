@@ -1,0 +1,1 @@
+export { EngineView as default } from './EngineView';

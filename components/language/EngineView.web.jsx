@@ -1,0 +1,4 @@
+/** Browsers translate in a worker, which needs no view. */
+export function EngineView() {
+  return null;
+}
