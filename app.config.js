@@ -2,6 +2,7 @@ const NIGHT = '#080814';
 const CAMERA_USE = 'Tonight uses the camera when you record a video message.';
 const MICROPHONE_USE = 'Tonight uses the microphone when you record a video message.';
 const APP_ID = process.env.APP_ID ?? 'app.tonight.dating';
+const { GOOGLE_MAPS_ANDROID_KEY } = process.env;
 
 module.exports = {
   name: 'Tonight',
@@ -25,6 +26,7 @@ module.exports = {
     ],
   },
   web: { output: 'single', themeColor: NIGHT, favicon: './assets/icon.png' },
+  extra: { androidMaps: Boolean(GOOGLE_MAPS_ANDROID_KEY) },
   experiments: { baseUrl: '/app' },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
@@ -40,6 +42,7 @@ module.exports = {
         motionUsagePermission: false,
       },
     ],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],
     ['expo-camera', { cameraPermission: CAMERA_USE, microphonePermission: MICROPHONE_USE }],
     [
       'expo-image-picker',

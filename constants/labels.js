@@ -10,3 +10,12 @@ export const REPORT_REASON_LABELS = {
   spam: 'Spam',
   other: 'Something else',
 };
+export const CATEGORY_LABELS = {
+  drinks: 'Drinks',
+  dinner: 'Dinner',
+  walk: 'Walk',
+  music: 'Music',
+  activity: 'Activity',
+  other: 'Other',
+};
+export const SQUAD_STATE_LABELS = { in: 'In', ready: 'Ready', late: 'Late', invited: 'Invited' };

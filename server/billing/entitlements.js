@@ -35,3 +35,14 @@ export async function grantTier(app, userId, { tier, expiresAt, source, exclusiv
   });
   app.sockets.tell([userId], 'me:changed');
 }
+
+/** What a signed-in member holds now. For a Silver member, `expired` is the paid tier that ran out last. */
+export function readEntitlement(member) {
+  const { tier, goldUntil, platinumUntil } = member;
+  const lastHeld = platinumUntil && platinumUntil >= goldUntil ? 'platinum' : goldUntil && 'gold';
+  return {
+    tier,
+    expiresAt: member[`${tier}Until`]?.toISOString() ?? null,
+    expired: tier === 'silver' ? lastHeld : null,
+  };
+}

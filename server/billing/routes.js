@@ -1,19 +1,26 @@
 import { DAY_MS } from '@tonight/rules/durations';
+import { TEST_PURCHASE_DAYS } from '@tonight/rules/purchases';
 import { emailField, instantField } from '@tonight/rules/schemas/fields';
 import { TIERS } from '@tonight/rules/tiers';
 import { z } from 'zod';
 
-import { grantTier } from './entitlements.js';
+import { grantTier, readEntitlement } from './entitlements.js';
 import { emailIdentity } from '../accounts/identities.js';
 import { meReply, readMe } from '../accounts/me.js';
 import { Refusal } from '../platform/refusal.js';
 
-const TEST_PURCHASE_MS = 30 * DAY_MS;
+const TEST_PURCHASE_MS = TEST_PURCHASE_DAYS * DAY_MS;
 const tierField = z.enum(Object.keys(TIERS), { error: 'The tier must be silver, gold or platinum.' });
 
 const grantSchema = z.object({ email: emailField, tier: tierField, expiresAt: instantField('The expiry') });
 
+const entitlementReply = z.object({ tier: tierField, expiresAt: z.string().nullable(), expired: tierField.nullable() });
+
 export default async function billingRoutes(app) {
+  app.get('/billing/entitlement', { schema: { response: { 200: entitlementReply } } }, async ({ member }) =>
+    readEntitlement(member),
+  );
+
   app.post(
     '/billing/purchase',
     { schema: { body: z.object({ tier: tierField }), response: { 200: meReply } } },

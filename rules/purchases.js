@@ -1,0 +1,1 @@
+export const TEST_PURCHASE_DAYS = 30;

@@ -1,0 +1,62 @@
+import { PLAN_CATEGORIES, planStateAt } from '@tonight/rules/plans';
+import { wallClockAt } from '@tonight/rules/wallClock';
+import { sql } from 'kysely';
+import { z } from 'zod';
+
+import { shownTo } from './visibility.js';
+import { notFound } from '../platform/refusal.js';
+import { notHidden, personReply, personView } from '../profiles/people.js';
+
+export const planReply = z.strictObject({
+  id: z.string(),
+  title: z.string(),
+  category: z.enum(PLAN_CATEGORIES),
+  placeName: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  startsAt: z.string(),
+  timezone: z.string(),
+  localStart: z.object({ date: z.string(), time: z.string(), offsetMinutes: z.number() }),
+  capacity: z.int(),
+  spotsLeft: z.int(),
+  state: z.enum(['open', 'full', 'cancelled', 'past']),
+  role: z.enum(['host', 'guest']).nullable(),
+  host: personReply,
+  attendees: z.array(personReply),
+});
+
+/** Plans, each with `seats`: one entry a member, which is null where the viewer may not see who it is. */
+export function planRows(db, viewerId) {
+  const seats = sql`(
+    select json_agg((
+      select json_build_object('id', id, 'name', name, 'photoKeys', photo_keys[1:1]) from listed_members
+      where id = seat.user_id and ${notHidden(viewerId, sql.ref('seat.userId'))}
+    ) order by joined_at)
+    from plan_members seat where plan_id = plan.id
+  )`;
+  return db.selectFrom('plans as plan').selectAll('plan').select(seats.as('seats'));
+}
+
+export function planView(app, viewerId, row) {
+  const { id, title, category, placeName, lat, lon, timezone, capacity, hostId, seats } = row;
+  const attendees = seats.filter(Boolean).map((person) => personView(app, person));
+  const spotsLeft = capacity - seats.length;
+  const seated = attendees.some((person) => person.id === viewerId);
+  return {
+    ...{ id, title, category, placeName, lat, lon, timezone, capacity, spotsLeft, attendees },
+    startsAt: row.startsAt.toISOString(),
+    localStart: wallClockAt(row.startsAt, timezone),
+    state: planStateAt({ ...row, spotsLeft }, app.clock.now()),
+    role: hostId === viewerId ? 'host' : seated ? 'guest' : null,
+    host: attendees.find((person) => person.id === hostId),
+  };
+}
+
+/** Throws the same 404 for a plan that is hidden as for none. */
+export async function requirePlan(db, viewerId, id) {
+  const row = await planRows(db, viewerId).where('id', '=', id).where(shownTo(viewerId)).executeTakeFirst();
+  if (!row) throw notFound('plan');
+  return row;
+}
+
+export const readPlan = async (app, db, viewerId, id) => planView(app, viewerId, await requirePlan(db, viewerId, id));
