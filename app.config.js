@@ -2,7 +2,7 @@ const NIGHT = '#080814';
 const CAMERA_USE = 'Tonight uses the camera when you record a video message.';
 const MICROPHONE_USE = 'Tonight uses the microphone when you record a video message.';
 const APP_ID = process.env.APP_ID ?? 'app.tonight.dating';
-const { GOOGLE_MAPS_ANDROID_KEY } = process.env;
+const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
 module.exports = {
   name: 'Tonight',

@@ -1,1 +1,1 @@
-export { SubscriptionScreen as default } from '@/components/subscription/SubscriptionScreen';
+export { TiersScreen as default } from '@/components/subscription/TiersScreen';

@@ -34,7 +34,7 @@ export function PlanEditor({ plan }) {
     else if (savedId) router.replace(`/plans/${savedId}`);
   }, [savedId, editing]);
 
-  const onError = ({ field, message }) => ['localStart', 'capacity'].includes(field) && setError(field, { message });
+  const markField = ({ field, message }) => ['localStart', 'capacity'].includes(field) && setError(field, { message });
   const footer = (
     <>
       <ErrorText>{Object.keys(formState.errors).length ? 'Check the marked fields.' : save.error?.message}</ErrorText>
@@ -42,7 +42,7 @@ export function PlanEditor({ plan }) {
         label={editing ? 'Save changes' : 'Post plan'}
         busy={save.isPending}
         disabled={offline}
-        onPress={handleSubmit((details) => save.mutate(details, { onError }))}
+        onPress={handleSubmit((details) => save.mutate(details, { onError: markField }))}
       />
     </>
   );

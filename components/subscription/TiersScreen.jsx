@@ -45,7 +45,7 @@ function testTerms(tier) {
     : `You get ${label} for ${TEST_PURCHASE_DAYS} days. No money changes hands.`;
 }
 
-export function SubscriptionScreen() {
+export function TiersScreen() {
   const me = useMe();
   const offline = useOffline();
   const focused = useIsFocused();
