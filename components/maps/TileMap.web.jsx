@@ -18,7 +18,13 @@ function LeafletMap({ leaflet, tiles, centre, pin, onPin, label }) {
 
   useEffect(() => {
     // Leaflet's zoom animation can outlive a map that was removed, and then throws.
-    const options = { attributionControl: false, scrollWheelZoom: false, zoomAnimation: false, worldCopyJump: true };
+    const options = {
+      attributionControl: false,
+      scrollWheelZoom: false,
+      zoomAnimation: false,
+      fadeAnimation: false,
+      worldCopyJump: true,
+    };
     const made = leaflet.map(frame.current, options).on('click', (event) => place(event));
     const sizes = new ResizeObserver(() => made.invalidateSize());
     sizes.observe(frame.current);

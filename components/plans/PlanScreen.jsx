@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { PlanActions } from './PlanActions';
 import { PlanFacts } from './PlanCard';
-import { StaleNote } from './StaleNote';
 import { Avatar } from '../Avatar';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
@@ -10,6 +9,7 @@ import { Loaded } from '../Loaded';
 import { Screen } from '../Screen';
 import { goBack } from '../ScreenHeader';
 import { SectionLabel } from '../SectionLabel';
+import { StaleNote } from '../StaleNote';
 import { PlaceMap } from '../maps/PlaceMap';
 import { SafetyActions } from '../safety/SafetyActions';
 import { useMe } from '@/hooks/useMe';

@@ -7,7 +7,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PlanCard } from './PlanCard';
 import { PlansArea } from './PlansArea';
-import { StaleNote } from './StaleNote';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
 import { EmptyState } from '../EmptyState';
@@ -16,6 +15,7 @@ import { Loaded } from '../Loaded';
 import { Screen } from '../Screen';
 import { SectionLabel } from '../SectionLabel';
 import { Skeleton } from '../Skeleton';
+import { StaleNote } from '../StaleNote';
 import { CATEGORY_LABELS } from '@/constants/labels';
 import { GUTTER } from '@/constants/layout';
 import { useNow } from '@/hooks/useNow';

@@ -1,4 +1,4 @@
-import { Text } from '../Text';
+import { Text } from './Text';
 import { useOffline } from '@/hooks/useOffline';
 
 /** Marks what is on screen as old, while offline or after a refresh that failed. */

@@ -1,0 +1,28 @@
+// Who may see a squad, and whom in it.
+import { sql } from 'kysely';
+
+import { notHidden } from '../profiles/people.js';
+
+/** Seats of those who have accepted. */
+export const joinedSeats = (db) => db.selectFrom('squadMembers as seat').where('seat.state', '<>', 'invited');
+
+/** A subquery of a squad's members. `squadId` may be `sql.ref` to a column. */
+export const memberIdsOf = (db, squadId) => joinedSeats(db).select('seat.userId').where('seat.squadId', '=', squadId);
+
+export const partyOfOne = (userId) => sql`(select ${userId}::uuid)`;
+
+/** A condition that holds unless someone in one party is in a block with someone in the other. */
+export function noBlockBetween(party, otherParty) {
+  return sql`not exists (select from hidden_pairs where blocked and viewer_id in ${party} and other_id in ${otherParty})`;
+}
+
+/** A condition on a member's id: they may be shown to the viewer. */
+export function shownPerson(viewerId, id) {
+  return sql`exists (select from listed_members listed where listed.id = ${id} and ${notHidden(viewerId, id)})`;
+}
+
+/** A condition on a row named `squad`, for a viewer who is outside it: otherwise it looks like none. */
+export function openTo(db, viewerId) {
+  const noBlock = noBlockBetween(partyOfOne(viewerId), memberIdsOf(db, sql.ref('squad.id')));
+  return sql`(${noBlock} and ${shownPerson(viewerId, sql.ref('squad.ownerId'))})`;
+}
