@@ -13,6 +13,8 @@ export const FIXED = {
   nightLive: '#22D3EE',
   nightError: '#FCA5A5',
   nightTag: '#3B2A57',
+  nightPink: '#BE185D',
+  nightMatch: '#047857',
   switchOn: '#059669',
   switchOff: '#3F3F4A',
   glass: 'rgba(255, 255, 255, 0.08)',

@@ -19,3 +19,4 @@ export const CATEGORY_LABELS = {
   other: 'Other',
 };
 export const SQUAD_STATE_LABELS = { in: 'In', ready: 'Ready', late: 'Late', invited: 'Invited' };
+export const PING_LABELS = { sent: 'Pinged', received: 'Pinged you', matched: 'Matched' };

@@ -38,6 +38,17 @@ jest.mock('@/src/api/fileForm', () => ({
   },
 }));
 
+// Jest lays nothing out, and FlashList draws only what fits.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(60),
+  };
+});
+
 // Only Metro has require.context.
 jest.mock('@/components/shell/backgrounds', () => {
   const files = require('./folder').folderContext('components', /\.background\.jsx$/);

@@ -2,12 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { LIMITS } from '@tonight/rules/limits';
 import { useState } from 'react';
 
-import { Button } from '../Button';
 import { Chip } from '../Chip';
 import { ChipGroup, ChipRow } from '../ChipGroup';
-import { ConfirmDialog } from '../ConfirmDialog';
-import { ErrorText } from '../ErrorText';
-import { Sheet } from '../Sheet';
+import { EditSheet } from '../EditSheet';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
 import { REPORT_REASON_LABELS } from '@/constants/labels';
@@ -18,20 +15,18 @@ export function ReportSheet({ targetType, firstName, onSend, onClose }) {
   const [reason, setReason] = useState(null);
   const [note, setNote] = useState('');
   const [alsoBlock, setAlsoBlock] = useState(false);
-  const [leaving, setLeaving] = useState(false);
   const { mutate, error, isPending } = useMutation({ mutationFn: () => onSend({ reason, note }, { alsoBlock }) });
   const errorOf = (field) => (error?.field === field ? error.message : undefined);
 
   return (
-    <Sheet
+    <EditSheet
       title={targetType === 'profile' ? `Report ${firstName}` : `Report this ${targetType}`}
-      onClose={() => (note.trim() ? setLeaving(true) : onClose())}
-      footer={
-        <>
-          <ErrorText>{!BESIDE_A_FIELD.includes(error?.field) && error?.message}</ErrorText>
-          <Button label="Send report" busy={isPending} onPress={() => mutate()} />
-        </>
-      }
+      saveLabel="Send report"
+      unsaved={Boolean(note.trim())}
+      busy={isPending}
+      error={!BESIDE_A_FIELD.includes(error?.field) && error?.message}
+      onSave={mutate}
+      onClose={onClose}
     >
       <Text>
         {`A moderator reads every report, and ${firstName} isn't told who sent it. You won't see this ${targetType} again.`}
@@ -60,15 +55,6 @@ export function ReportSheet({ targetType, firstName, onSend, onClose }) {
           onPress={() => setAlsoBlock(!alsoBlock)}
         />
       </ChipRow>
-      <ConfirmDialog
-        danger
-        visible={leaving}
-        title="Discard this report?"
-        confirmLabel="Discard"
-        cancelLabel="Keep writing"
-        onConfirm={onClose}
-        onClose={() => setLeaving(false)}
-      />
-    </Sheet>
+    </EditSheet>
   );
 }

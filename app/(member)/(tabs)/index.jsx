@@ -1,5 +1,1 @@
-import { Screen } from '@/components/Screen';
-
-export default function Tonight() {
-  return <Screen title="Out tonight?" />;
-}
+export { TonightScreen as default } from '@/components/tonight/TonightScreen';
