@@ -1,5 +1,7 @@
 import { TestEnvironment } from 'jest-environment-node';
 
+import { matchedPair } from '../../server/test/support/chat.js';
+import { makeClip } from '../../server/test/support/clips.js';
 import { matchUp, plainPhoto } from '../../server/test/support/members.js';
 import * as places from '../../server/test/support/places.js';
 import { startTestServer } from '../../server/test/support/start.js';
@@ -23,7 +25,7 @@ export default class PhoneEnvironment extends TestEnvironment {
     this.global.setInterval = (...timer) => setInterval(...timer).unref();
     if (this.serverOptions !== 'none') this.server = await startTestServer(JSON.parse(this.serverOptions));
     this.global.process.env.EXPO_PUBLIC_API_URL = this.server?.url ?? 'http://127.0.0.1:0';
-    this.global.backend = { server: this.server, matchUp, plainPhoto, ...places };
+    this.global.backend = { server: this.server, makeClip, matchedPair, matchUp, plainPhoto, ...places };
   }
 
   async teardown() {

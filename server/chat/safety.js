@@ -50,12 +50,12 @@ export function guardChats(app) {
     if (targetType === 'profile') await refreshShared(tx, [reporterId, accusedId], [reporterId]);
   });
   lifecycle.on('contentRemoved', async (tx, { targetType, targetId }) => {
+    if (targetType === 'profile') await refreshChatsOf(tx, { userId: targetId });
     if (targetType !== 'message') return;
     const message = await tx.deleteFrom('messages').where('id', '=', targetId).returningAll().executeTakeFirst();
     if (message) withdraw(tx, await audienceOf(tx, message), targetId);
   });
-  lifecycle.on('suspended', refreshChatsOf);
-  lifecycle.on('deleted', refreshChatsOf);
+  for (const event of ['suspended', 'reinstated', 'deleted']) lifecycle.on(event, refreshChatsOf);
   lifecycle.on('erasing', async (tx, { userId }) => {
     const everIn = tx.selectFrom('chatMembers').select('chatId').where('userId', '=', userId);
     await tx.deleteFrom('chats').where('kind', '=', 'match').where('id', 'in', everIn).execute();
