@@ -38,6 +38,11 @@ jest.mock('@/src/api/fileForm', () => ({
   },
 }));
 
+jest.mock('expo-video', () => ({
+  useVideoPlayer: (source) => ({ source, addListener: () => ({ remove() {} }) }),
+  VideoView: require('react-native').View,
+}));
+
 // Jest lays nothing out, and FlashList draws only what fits.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
