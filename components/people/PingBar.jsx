@@ -4,13 +4,19 @@ import { router } from 'expo-router';
 import { Button } from '../Button';
 import { ErrorText } from '../ErrorText';
 import { Text } from '../Text';
+import { useInbox } from '@/hooks/useChats';
 import { useMe } from '@/hooks/useMe';
 import { useOffline } from '@/hooks/useOffline';
 import { usePing } from '@/hooks/usePerson';
 import { useStatus } from '@/hooks/useStatus';
+import { chatsIn } from '@/src/utils/chatPages';
 
-function OpenChat() {
-  return <Button label="Open chat" icon="chatbubble" onPress={() => router.navigate('/matches')} />;
+/** A chat that is not among the latest is found from the list of matches. */
+function ChatButton({ personId }) {
+  const { data, isFetching } = useInbox();
+  const chat = chatsIn(data).find(({ person }) => person?.id === personId);
+  const open = () => router.navigate(chat ? `/chat/${chat.id}` : '/matches');
+  return <Button label="Open chat" icon="chatbubble" busy={!chat && isFetching} onPress={open} />;
 }
 
 function captionOf({ firstName, ping }, pingsLeft) {
@@ -30,7 +36,7 @@ export function PingBar({ person }) {
   const { on } = useStatus();
   const offline = useOffline();
   const { mutate, isPending, error } = usePing(person);
-  if (person.ping === 'matched') return <OpenChat personId={person.id} />;
+  if (person.ping === 'matched') return <ChatButton personId={person.id} />;
 
   const sent = person.ping === 'sent';
   const barred = (offline && "You can't ping while offline.") || (!on && 'Go on tonight to ping.');

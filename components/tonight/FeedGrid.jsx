@@ -13,6 +13,7 @@ const GAP = 10;
 const WIDEST = 1100;
 const CARD_WIDTH = 200;
 const LARGE_TEXT = 1.5;
+const DRAWN_AHEAD = 250;
 const SCROLLED_FROM = 24;
 // Cards this near the screen count as in sight, so that they are fresh by the time they show.
 const NEARLY_IN_SIGHT = 8;
@@ -62,6 +63,7 @@ export function FeedGrid({ feed, header, empty, footer, onRefresh }) {
         testID="feed"
         data={shown}
         numColumns={columns}
+        drawDistance={DRAWN_AHEAD}
         keyExtractor={keyOf}
         renderItem={renderPlace}
         maintainVisibleContentPosition={NO_ANCHORING}

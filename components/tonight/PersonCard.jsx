@@ -1,20 +1,18 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
+import { CardBackdrop } from './CardBackdrop';
 import { Icon } from '../Icon';
-import { Photo } from '../Photo';
-import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { FIXED, GRADIENTS } from '@/constants/colors';
+import { FIXED } from '@/constants/colors';
 import { INTENT_LABELS, PING_LABELS } from '@/constants/labels';
-import { RADII, TYPE } from '@/constants/layout';
+import { FONT, RADII, TYPE } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { whereText } from '@/src/utils/feedWords';
 
 const MARK_FILLS = { sent: FIXED.night, received: FIXED.nightPink, matched: FIXED.nightMatch };
-const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 2, color: 'white' };
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 2 };
 // A third word would wrap, and cover more of the face.
 const WORDED_INTENTS = 2;
 
@@ -30,8 +28,8 @@ export const PersonCard = memo(function PersonCard({ person }) {
   const opening = id && { label: spokenCard(person), testID: 'card', onPress: () => router.push(`/people/${id}`) };
   return (
     <Tile style={styles.tile} {...opening}>
-      <Photo url={photoUrl} style={StyleSheet.absoluteFill} />
-      <LinearGradient colors={GRADIENTS.photoFade} locations={FADE} style={styles.words}>
+      <CardBackdrop url={photoUrl} />
+      <View style={styles.words}>
         <View style={styles.line}>
           <Text {...ONE_LINE} style={[styles.name, styles.yielding]}>
             {firstName}
@@ -55,11 +53,9 @@ export const PersonCard = memo(function PersonCard({ person }) {
               {INTENT_LABELS[intent]}
             </Text>
           ))}
-          {intents.length > WORDED_INTENTS && (
-            <Icon name="briefcase" size={11} color="white" style={[styles.tag, styles.third]} />
-          )}
+          {intents.length > WORDED_INTENTS && <Icon name="briefcase" size={11} color="white" style={styles.third} />}
         </View>
-      </LinearGradient>
+      </View>
       {ping in MARK_FILLS && (
         <Text {...ONE_LINE} style={[styles.mark, { backgroundColor: MARK_FILLS[ping] }]}>
           {PING_LABELS[ping]}
@@ -75,33 +71,35 @@ export function BlankCard({ gone }) {
   return (
     <View style={[styles.tile, styles.blank, { backgroundColor: gone ? colors.pageAlt : colors.border }]}>
       {gone && <Icon name="moon-outline" size={26} color="soft" />}
-      {gone && <Text variant="label">No longer here</Text>}
+      {gone && <Text style={[FONT, TYPE.label, { color: colors.soft }]}>No longer here</Text>}
     </View>
   );
 }
 
-const FADE = [0, 0.45];
+// The kit's Text works out its style at each draw, which a fling through hundreds of cards can't afford.
+const INK = { ...FONT, color: FIXED.white };
+const TAG = {
+  paddingHorizontal: 6,
+  paddingVertical: 2,
+  overflow: 'hidden',
+  borderRadius: RADII.tag,
+  backgroundColor: FIXED.nightTag,
+};
 const styles = StyleSheet.create({
   tile: { aspectRatio: 1 / 1.3, justifyContent: 'flex-end', overflow: 'hidden', borderRadius: RADII.tile },
   blank: { alignItems: 'center', justifyContent: 'center', gap: 6, opacity: 0.9 },
-  words: { gap: 2, padding: 11, paddingTop: 34 },
+  words: { gap: 2, padding: 11 },
   line: { flexDirection: 'row', alignItems: 'baseline' },
-  name: { ...TYPE.row, fontWeight: '800' },
+  name: { ...INK, ...TYPE.row, fontWeight: '800' },
   yielding: { flexShrink: 1 },
   age: { flexGrow: 1, flexShrink: 0, marginRight: 4 },
-  distance: { flexShrink: 0, fontSize: 12, lineHeight: 16, fontWeight: '700', color: FIXED.nightLive },
-  note: { fontSize: 12, lineHeight: 16 },
+  distance: { ...INK, flexShrink: 0, fontSize: 12, lineHeight: 16, fontWeight: '700', color: FIXED.nightLive },
+  note: { ...INK, fontSize: 12, lineHeight: 16 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 3, marginTop: 3 },
-  tag: {
-    ...TYPE.tag,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    overflow: 'hidden',
-    borderRadius: RADII.tag,
-    backgroundColor: FIXED.nightTag,
-  },
-  third: { fontWeight: '400' },
+  tag: { ...INK, ...TYPE.tag, ...TAG },
+  third: { ...TAG, lineHeight: TYPE.tag.lineHeight },
   mark: {
+    ...INK,
     ...TYPE.tag,
     position: 'absolute',
     top: 9,

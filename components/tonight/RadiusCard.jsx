@@ -2,6 +2,7 @@ import { MIN_RADIUS_KM, TIERS } from '@tonight/rules/tiers';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CrowdBars } from './CrowdBars';
 import { RadiusSlider } from './RadiusSlider';
 import { TierLine } from './TierLine';
 import { Card } from '../Card';
@@ -10,28 +11,11 @@ import { Text } from '../Text';
 import { RADII } from '@/constants/layout';
 import { useMe } from '@/hooks/useMe';
 import { useOffline } from '@/hooks/useOffline';
-import { useTheme } from '@/hooks/useTheme';
 import { headcountOf, headcountText } from '@/src/utils/feedWords';
 
 const SETTLE_MS = 250;
-const BAR_HEIGHT = 22;
 // Past this, a kilometre is narrower than a thumb can hit, so buttons step it.
 const EASY_TO_DRAG_KM = 15;
-
-function Bars({ perKm = [], maxKm, radiusKm }) {
-  const { colors } = useTheme();
-  const most = Math.max(1, ...perKm);
-  return (
-    <View aria-hidden style={styles.bars}>
-      {Array.from({ length: maxKm }, (_, ring) => {
-        const height = 2 + ((BAR_HEIGHT - 2) * (perKm[ring] ?? 0)) / most;
-        const paint =
-          ring < radiusKm ? { backgroundColor: colors.accent, opacity: 0.6 } : { backgroundColor: colors.border };
-        return <View key={ring} style={[styles.bar, paint, { height }]} />;
-      })}
-    </View>
-  );
-}
 
 /** The counts come seconds after the cards, so wherever the cards know better they decide. */
 function headcountWithin(km, radiusKm, { perKm, places, complete, outdated, data }) {
@@ -79,7 +63,7 @@ export function RadiusCard({ radiusKm, onChoose, feed, style }) {
       <View style={[styles.control, max > EASY_TO_DRAG_KM && styles.stepped]}>
         {stepper('1 km less', 'remove', -1)}
         <View style={[styles.scale, max > EASY_TO_DRAG_KM && styles.inset]}>
-          <Bars perKm={feed.perKm} maxKm={max} radiusKm={km} />
+          <CrowdBars perKm={feed.perKm} maxKm={max} radiusKm={km} style={styles.bars} />
           <RadiusSlider
             value={km}
             min={MIN_RADIUS_KM}
@@ -110,6 +94,5 @@ const styles = StyleSheet.create({
   stepped: { marginHorizontal: -16 },
   scale: { flex: 1 },
   inset: { marginHorizontal: 8 },
-  bars: { height: BAR_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 1.5, marginBottom: -16 },
-  bar: { flex: 1, borderTopLeftRadius: 3, borderTopRightRadius: 3 },
+  bars: { marginBottom: -16 },
 });

@@ -53,7 +53,7 @@ function TimeLeft({ status, onEdit }) {
 }
 
 /** The switch. `plan` is the end and the note that the member has chosen for going on. */
-export function StatusHero({ plan, onPlan, onGoOn, place, style }) {
+export function StatusHero({ plan, onPlan, onGoOn, place }) {
   const status = useStatus();
   const offline = useOffline();
   const now = useNow();
@@ -68,7 +68,7 @@ export function StatusHero({ plan, onPlan, onGoOn, place, style }) {
   const edit = () => setEditing(true);
 
   return (
-    <View style={style}>
+    <>
       <NeonCard style={visible ? styles.slim : styles.tall}>
         <View style={styles.row}>
           <View style={[styles.words, !visible && styles.spaced]}>
@@ -127,7 +127,7 @@ export function StatusHero({ plan, onPlan, onGoOn, place, style }) {
           onClose={() => setEditing(false)}
         />
       )}
-    </View>
+    </>
   );
 }
 

@@ -1,5 +1,6 @@
 import { TIERS } from '@tonight/rules/tiers';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TextLink } from './TextLink';
@@ -30,7 +31,7 @@ function DemoTiers({ current }) {
 }
 
 /** What the next tier reaches. In the demo, every other tier is one tap away. */
-export function TierLine() {
+export const TierLine = memo(function TierLine() {
   const { tier } = useMe();
   const next = TIERS[TIERS[tier].next];
   if (useConfig().demo) return <DemoTiers current={tier} />;
@@ -40,7 +41,7 @@ export function TierLine() {
       <TextLink label={`${next.label} reaches ${next.maxRadiusKm} km`} onPress={() => router.push('/subscription')} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: {

@@ -1,12 +1,8 @@
-import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Offer } from './Offer';
 import { PingedYou } from './PingedYou';
-import { PlaceNotices } from './PlaceNotices';
 import { RadiusCard } from './RadiusCard';
-import { StatusHero } from './StatusHero';
-import { TopBar } from './TopBar';
 import { Pill } from '../Pill';
 import { SectionLabel } from '../SectionLabel';
 import { Text } from '../Text';
@@ -14,10 +10,9 @@ import { CENTRED } from '@/constants/layout';
 import { useConfig } from '@/hooks/useConfig';
 import { useOffline } from '@/hooks/useOffline';
 import { useStatus } from '@/hooks/useStatus';
-import { serverAheadMs, serverNow } from '@/src/api/clock';
+import { serverAheadMs } from '@/src/api/clock';
 import { clockTime } from '@/src/utils/time';
 
-const NO_PLAN = { endsAt: null, note: '' };
 const SIDE_BY_SIDE_FROM = 760;
 
 function StaleNotice({ feed, offline }) {
@@ -33,33 +28,26 @@ function StaleNotice({ feed, offline }) {
 }
 
 /** Everything above the cards. */
-export function TonightHeader({ feed, radiusKm, onRadius, whereabouts, held }) {
+export function TonightHeader({ feed, radiusKm, onRadius, held, bar, hero, notices }) {
   const { on, visible } = useStatus();
   const { demo } = useConfig();
   const offline = useOffline();
   const sideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM && on;
-  const [plan, setPlan] = useState(NO_PLAN);
-  const { place } = whereabouts;
   const half = sideBySide && styles.half;
-
-  function goOn() {
-    const endsAt = plan.endsAt > serverNow() ? new Date(plan.endsAt) : undefined;
-    place.mutate({ active: true, endsAt, note: plan.note }, { onSuccess: (status) => status && setPlan(NO_PLAN) });
-  }
 
   return (
     <View style={[styles.header, !on && CENTRED]}>
-      <TopBar plannedNote={plan.note} />
+      {bar}
       {!visible && (
         <Text heading variant="poster" aria-label="Out tonight?" style={styles.poster}>
           {'Out\ntonight?'}
         </Text>
       )}
       <View style={[styles.controls, sideBySide && styles.sideBySide]}>
-        <StatusHero plan={plan} onPlan={setPlan} onGoOn={goOn} place={place} style={half} />
+        <View style={half}>{hero}</View>
         {on && <RadiusCard radiusKm={radiusKm} onChoose={onRadius} feed={feed} style={half} />}
       </View>
-      <PlaceNotices whereabouts={whereabouts} onGoOn={goOn} />
+      {notices}
       {feed.places.length > 0 && (offline || feed.error) && <StaleNotice feed={feed} offline={offline} />}
       {on && <PingedYou people={feed.pingedYou} held={held} />}
       {feed.places.length > 0 && (

@@ -1,49 +1,35 @@
-import { FeedGrid } from './FeedGrid';
-import { AfterCards, WhileOff, WithoutCards } from './FeedStates';
-import { TonightHeader } from './TonightHeader';
-import { Screen } from '../Screen';
-import { useFeed } from '@/hooks/useFeed';
-import { useFeedWatch } from '@/hooks/useFeedWatch';
-import { useInFront } from '@/hooks/useInFront';
-import { useMe } from '@/hooks/useMe';
-import { useRadius } from '@/hooks/useRadius';
-import { useStatus } from '@/hooks/useStatus';
-import { useWhereabouts } from '@/hooks/useWhereabouts';
-import { loadedReachKm } from '@/src/utils/feedPages';
+import { useState } from 'react';
 
-function kmToWatch({ data, outdated, more, places }, radiusKm, maxRadiusKm) {
-  // A page on its way may reach anywhere in the radius.
-  if (!data || outdated || more.isPending) return radiusKm;
-  // An empty feed offers a wider radius, and that offer should be live too.
-  return places.length === 0 ? maxRadiusKm : loadedReachKm(data.pages);
-}
+import { LiveFeed } from './LiveFeed';
+import { PlaceNotices } from './PlaceNotices';
+import { StatusHero } from './StatusHero';
+import { TopBar } from './TopBar';
+import { Screen } from '../Screen';
+import { useInFront } from '@/hooks/useInFront';
+import { useWhereabouts } from '@/hooks/useWhereabouts';
+import { serverNow } from '@/src/api/clock';
+
+const NO_PLAN = { endsAt: null, note: '' };
 
 export function TonightScreen() {
-  const { maxRadiusKm } = useMe();
-  const { on, visible } = useStatus();
   const inFront = useInFront();
-  const [radiusKm, chooseRadius] = useRadius();
   const whereabouts = useWhereabouts(inFront);
-  const feed = useFeed({ enabled: on, radiusKm });
-  useFeedWatch({ watching: on && inFront, withinKm: kmToWatch(feed, radiusKm, maxRadiusKm) });
+  const [plan, setPlan] = useState(NO_PLAN);
+  const { place } = whereabouts;
 
-  function empty(columns) {
-    if (on) return <WithoutCards {...{ feed, radiusKm, columns }} onWiden={chooseRadius} />;
-    return visible ? null : <WhileOff />;
-  }
-  function refresh() {
-    whereabouts.lookAgain();
-    return feed.refresh();
+  function goOn() {
+    const endsAt = plan.endsAt > serverNow() ? new Date(plan.endsAt) : undefined;
+    place.mutate({ active: true, endsAt, note: plan.note }, { onSuccess: (status) => status && setPlan(NO_PLAN) });
   }
 
   return (
     <Screen scroll={false} wide>
-      <FeedGrid
-        feed={feed}
-        header={(held) => <TonightHeader {...{ feed, radiusKm, whereabouts, held }} onRadius={chooseRadius} />}
-        empty={empty}
-        footer={<AfterCards feed={feed} radiusKm={radiusKm} />}
-        onRefresh={refresh}
+      <LiveFeed
+        inFront={inFront}
+        onRefresh={whereabouts.lookAgain}
+        bar={<TopBar plannedNote={plan.note} />}
+        hero={<StatusHero plan={plan} onPlan={setPlan} onGoOn={goOn} place={place} />}
+        notices={<PlaceNotices whereabouts={whereabouts} onGoOn={goOn} />}
       />
     </Screen>
   );
