@@ -68,10 +68,12 @@ export function guardRoutes(app) {
     async on(request) {
       await app.feed.catchUp();
       const token = bearerToken(request);
-      request.viewer = app.feed.people.withToken(hashOfToken(token), app.clock.now().getTime());
+      const ifOn = (person) => (app.clock.now().getTime() < person?.visibleUntil ? person : null);
+      request.viewer = ifOn(app.feed.people.withToken(hashOfToken(token)));
       if (request.viewer) return;
-      await memberOfToken(app, token);
-      throw new Refusal(409, 'status_off', PHRASES.statusOff);
+      const { id } = await memberOfToken(app, token);
+      request.viewer = ifOn(app.feed.people.withId(id));
+      if (!request.viewer) throw new Refusal(409, 'status_off', PHRASES.statusOff);
     },
     async operator(request) {
       const { operatorToken } = app.settings;

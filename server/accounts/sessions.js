@@ -3,10 +3,12 @@ import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '@tonight/rules/durations';
 
 const SESSION_MS = 180 * DAY_MS;
+// 132 bits.
+const HASH_LENGTH = 22;
 const SESSIONS_A_MEMBER = 20;
 
 /** Only this hash is stored, so a copy of the database signs nobody in. */
-export const hashOfToken = (token) => hash('sha256', token, 'base64url');
+export const hashOfToken = (token) => hash('sha256', token, 'base64url').slice(0, HASH_LENGTH);
 
 export function bearerToken(request) {
   const { authorization = '' } = request.headers;

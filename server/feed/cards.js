@@ -40,20 +40,24 @@ function sharedPart(app, person, age, now) {
 /** The JSON array of these people's cards, as the viewer sees them. */
 export function cardsJson(app, viewer, people, now) {
   const hourStamp = linkHour(now) * 256;
+  // A pass of its own lets the processor fetch all of these people from memory at once.
+  for (const person of people) {
+    const stamp = hourStamp + ageAt(person, now);
+    if (person.cardStamp === stamp && person.card.length > 0) continue;
+    person.card = sharedPart(app, person, ageAt(person, now), now);
+    person.cardStamp = stamp;
+  }
+
   let json = '';
   let spot = null;
   let endings;
   for (const person of people) {
-    const age = ageAt(person, now);
-    if (person.cardStamp !== hourStamp + age) {
-      person.card = sharedPart(app, person, age, now);
-      person.cardStamp = hourStamp + age;
-    }
     if (person.spot !== spot) {
       spot = person.spot;
       endings = ENDINGS[person.visiting ? 0 : shownKm(kmOfChordSquared(chordSquared(viewer.spot, spot))) * 2];
     }
-    json += (json ? person.card : person.card.slice(1)) + endings[pingState(viewer, person)];
+    json += json ? person.card : person.card.slice(1);
+    json += endings[pingState(viewer, person)];
   }
   return `[${json}]`;
 }

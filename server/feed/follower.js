@@ -8,10 +8,6 @@ const WAIT_FOR_RELOAD_MS = 3000;
 const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 
 const CATCH_UP = { name: 'feed catch-up', text: 'select feed_catch_up($1, $2)', rowMode: 'array' };
-const LOAD = `
-  select (select to_json(person) from feed_people person where person.id = batch.user_id) as person, user_id
-  from (select user_id from statuses where active and user_id > $1 order by user_id limit ${LOAD_BATCH}) batch
-  order by user_id`;
 
 /** Keeps `people` level with the database's change log. */
 export class Follower {
@@ -35,11 +31,14 @@ export class Follower {
   async load() {
     const { rows } = await this.#pool.query('select pg_current_snapshot()::text as snapshot, feed_era() as era');
     const people = new People();
-    for (let after = LOWEST_ID; after;) {
-      const batch = (await this.#pool.query(LOAD, [after])).rows;
+    const read = (lastId) => this.#pool.query('select feed_people_after($1, $2) as batch', [lastId, LOAD_BATCH]);
+    for (let reading = read(LOWEST_ID); reading;) {
+      const batch = (await reading).rows[0].batch ?? [];
+      // The database reads the next batch while this one is applied.
+      reading = batch.length === LOAD_BATCH && read(batch.at(-1)[0]);
+      await Promise.race([reading, nextTurn()]);
       const now = this.#clock.now().getTime();
-      for (const { user_id: id, person } of batch) people.apply(id, person, now);
-      after = batch[LOAD_BATCH - 1]?.user_id;
+      for (const [id, row] of batch) people.apply(id, row, now);
     }
     this.people = people;
     this.#since = rows[0];

@@ -3,11 +3,13 @@ import FlatQueue from 'flatqueue';
 import { Atlas } from './atlas.js';
 import { personOfRow } from './person.js';
 
+const tokenHashesOf = ({ tokenHashes }) => tokenHashes?.split(' ') ?? [];
+
 /** The read model: everyone who is on. A change replaces a person, so the old one still shows how things were. */
 export class People {
   atlas = new Atlas();
   #byId = new Map();
-  #byKey = new Map();
+  #byKey = [];
   #byToken = new Map();
   #keysByEnd = new FlatQueue();
 
@@ -20,21 +22,18 @@ export class People {
   }
 
   withKey(key) {
-    return this.#byKey.get(key);
+    return this.#byKey[key];
   }
 
-  /** Nothing unless the token is still good and its member is still on. */
-  withToken(tokenHash, now) {
-    const person = this.#byToken.get(tokenHash);
-    if (!person || now >= person.visibleUntil) return undefined;
-    return now < person.sessions[person.sessions.indexOf(tokenHash) + 1] ? person : undefined;
+  withToken(tokenHash) {
+    return this.#byToken.get(tokenHash);
   }
 
   #remove(person) {
     this.atlas.remove(person);
     this.#byId.delete(person.id);
-    this.#byKey.delete(person.key);
-    for (let i = 0; i < person.sessions.length; i += 2) this.#byToken.delete(person.sessions[i]);
+    delete this.#byKey[person.key];
+    for (const hash of tokenHashesOf(person)) this.#byToken.delete(hash);
   }
 
   /** Takes a member's current row, or null when they are off. Gives the person before and after; either may be missing. */
@@ -46,8 +45,8 @@ export class People {
     const after = personOfRow(row, now);
     this.atlas.add(after);
     this.#byId.set(after.id, after);
-    this.#byKey.set(after.key, after);
-    for (let i = 0; i < after.sessions.length; i += 2) this.#byToken.set(after.sessions[i], after);
+    this.#byKey[after.key] = after;
+    for (const hash of tokenHashesOf(after)) this.#byToken.set(hash, after);
     if (after.visibleUntil !== before?.visibleUntil) this.#keysByEnd.push(after.key, after.visibleUntil);
     return { before, after };
   }
@@ -56,7 +55,7 @@ export class People {
   expire(now, most) {
     const changes = [];
     while (changes.length < most && this.#keysByEnd.peekValue() <= now) {
-      const person = this.#byKey.get(this.#keysByEnd.pop());
+      const person = this.#byKey[this.#keysByEnd.pop()];
       if (person?.visibleUntil <= now) changes.push(this.apply(person.id, null, now));
     }
     return changes;

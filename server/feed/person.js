@@ -5,7 +5,6 @@ import { instantAt } from '@tonight/rules/night';
 import { firstNameOf } from '@tonight/rules/text';
 import { matchMasks, tiesOf } from '@tonight/rules/visibility';
 
-const NONE = [];
 const NO_UPPER_AGE = 255;
 const intentLists = new Map();
 
@@ -76,7 +75,7 @@ export function personOfRow(row, now) {
     photoKey: row.photoKey,
     intents: sharedIntents(row.intents),
     note: row.note,
-    // Token hashes, each followed by its expiry.
-    sessions: row.sessions ?? NONE,
+    // Separated by spaces; most members have one, and a list would cost more than it holds.
+    tokenHashes: row.tokenHashes,
   };
 }

@@ -95,8 +95,9 @@ export class Region {
     for (const neighbour of [this.people[index - 1], this.people[index]]) {
       if (neighbour?.spot.id === person.spot.id) person.spot = neighbour.spot;
     }
-    this.people.splice(index, 0, person);
-    this.records.splice(index * RECORD.size, 0, ...recordOf(person));
+    // Copies have no spare room.
+    this.people = this.people.toSpliced(index, 0, person);
+    this.records = this.records.toSpliced(index * RECORD.size, 0, ...recordOf(person));
     this.#spots = null;
   }
 

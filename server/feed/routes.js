@@ -27,9 +27,11 @@ export default async function feedRoutes(app) {
   const cursors = createCursors(app.secrets.key('cursor'));
   const clockMs = () => app.clock.now().getTime();
 
-  // Text that is already JSON skips the reply's schema, so tests send it back through.
+  // Cards are ASCII, so their bytes are a plain copy. Bytes skip the reply's schema, so tests send it back through.
   const sendJson = (reply, json) =>
-    void reply.type('application/json; charset=utf-8').send(app.settings.checkReplies ? JSON.parse(json) : json);
+    void reply
+      .type('application/json; charset=utf-8')
+      .send(app.settings.checkReplies ? JSON.parse(json) : Buffer.from(json, 'latin1'));
 
   app.get('/feed', { config, schema: feedSchema }, ({ viewer, query }, reply) => {
     const now = clockMs();

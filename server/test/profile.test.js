@@ -96,7 +96,7 @@ describe('profiles and photos', () => {
     const [url] = (await (await server.member()).ok.get('/me')).profile.photoUrls;
     const part = await fetch(new URL(url, server.url), { headers: { range: 'bytes=0-9' } });
     assert.deepEqual([part.status, (await part.arrayBuffer()).byteLength], [206, 10]);
-    for (const forged of [url.split('?')[0], url.replace('expires=1', 'expires=2'), url.replace('.jpg', '.webp')]) {
+    for (const forged of [url.split('?')[0], url.replace('e=1', 'e=2'), url.replace('.jpg', '.webp')]) {
       assert.equal((await server.stranger.get(forged)).status, 404);
     }
     server.clock.advance(2 * HOUR_MS);

@@ -16,10 +16,10 @@ export function createMediaLinks({ secrets, clock }) {
   return {
     linkTo(name, now = clock.now()) {
       const expires = ((linkHour(now) + 2) * HOUR_MS) / 1000;
-      return `/media/${name}?expires=${expires}&sig=${signature(name, expires)}`;
+      return `/media/${name}?e=${expires}&s=${signature(name, expires)}`;
     },
     /** Zero for a link that is forged or too old. */
-    secondsLeft(name, { expires, sig }) {
+    secondsLeft(name, { e: expires, s: sig }) {
       return sameSecret(sig, signature(name, expires)) ? Math.max(0, Math.floor(expires - clock.now() / 1000)) : 0;
     },
   };

@@ -9,7 +9,8 @@ const CONTENT_TYPES = { '.jpg': 'image/jpeg', '.webp': 'image/webp', '.mp4': 'vi
 
 const schema = {
   params: z.object({ name: z.string() }),
-  querystring: z.object({ expires: z.string().default(''), sig: z.string().default('') }),
+  // The expiry and the signature.
+  querystring: z.object({ e: z.string().default(''), s: z.string().default('') }),
 };
 
 export async function serveMedia(app) {
