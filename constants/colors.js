@@ -82,7 +82,6 @@ export const GRADIENTS = {
   matchesHeader: ['#7C2B86', '#5D5FEF'],
   subscription: ['#1F1147', '#2D1B69'],
   cardFade: { colors: [FIXED.nightClear, 'rgba(8, 8, 20, 0.78)', FIXED.nightFade], locations: [0.5, 0.72, 1] },
-  photoFade: [FIXED.nightClear, FIXED.nightFade],
 };
 
 export const SHADOWS = {

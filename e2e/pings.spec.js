@@ -1,6 +1,6 @@
 import { PHRASES } from '@tonight/rules/phrases';
 
-import { checkScreen, expect, test } from './support/index.js';
+import { checkScreen, expect, plainPhoto, test } from './support/index.js';
 import { button, cardOf, outAt } from './support/tonight.js';
 
 test('Acceptance check 3: the 16th ping is refused with the reset message, and not stored', async ({
@@ -85,4 +85,22 @@ test('a block and a report each take the person away at once, and for good when 
   await expect(cardOf(page, 'Dora')).toBeVisible();
   await expect(page.getByText(/^Stale/)).toBeVisible();
   await expect(page.getByText(/Bea|Cleo/)).toHaveCount(0);
+});
+
+test('a profile steps through its photos, and one that has gone can still be reported', async ({ server, open }) => {
+  const ana = await outAt(server, 'Ana', 0);
+  const bea = await outAt(server, 'Bea', 1);
+  const { photoKey } = (await bea.upload('/media/photo', await plainPhoto())).body;
+  await bea.ok.patch('/profile', { photoKeys: [...(await bea.ok.get('/me')).profile.photoKeys, photoKey] });
+  const page = await open(ana);
+  await cardOf(page, 'Bea').click();
+  await button(page, 'Next photo').click();
+  await expect(page.getByRole('img', { name: 'Bea, photo 2 of 2' })).toBeInViewport({ ratio: 0.9 });
+  await checkScreen(page, 'profile-photos');
+
+  await bea.goOff();
+  await button(page, 'Ping').click();
+  await expect(page.getByText("This profile isn't available")).toBeVisible();
+  await expect(button(page, 'Report Bea')).toBeVisible();
+  await checkScreen(page, 'profile-gone');
 });

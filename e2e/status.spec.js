@@ -158,3 +158,25 @@ test('after a move, Tonight offers the new area and the new city, and changes ne
   await expect(page.getByText('In Porto now?')).toHaveCount(0);
   expect((await ana.ok.get('/me')).profile.city).toBe('Porto');
 });
+
+test('Travel Mode centres the feed, and says why the status went off when it lapses', async ({ server, open }) => {
+  const ana = await outAt(server, 'Ana', 0);
+  const [porto] = (await ana.ok.get('/cities?q=Porto&near=38.7,-9.1')).cities;
+  const bea = await server.member({ name: 'Bea', at: { lat: porto.lat, lon: porto.lon } });
+  const [page, beaPage] = [await open(ana, { at: LISBON }), await open(bea)];
+  await expect(page.getByText(PHRASES.emptyFeed)).toBeVisible();
+
+  await ana.grant('gold', '2027-01-06T22:00:00Z');
+  await ana.ok.put('/travel', { cityId: porto.id, from: '2027-01-06', to: '2027-01-09' });
+  await expect(page.getByText('Travel Mode: Porto')).toBeVisible();
+  await expect(cardOf(page, 'Bea')).toBeVisible();
+  await expect(cardOf(beaPage, 'Ana')).toContainText('Visiting Jan 6 – Jan 9');
+  await expect(cardOf(beaPage, 'Ana')).not.toContainText('km');
+  await checkScreen(page, 'tonight-trip');
+  await checkScreen(beaPage, 'tonight-visitor');
+
+  server.clock.set('2027-01-06T22:00:01Z');
+  await page.reload();
+  await expect(page.getByText('Travel Mode ended, so you went off')).toBeVisible();
+  await expect(nightSwitch(page)).not.toBeChecked();
+});

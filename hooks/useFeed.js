@@ -15,6 +15,8 @@ export const PINGED_YOU_KEY = [...OUT_KEY, 'pinged-you'];
 const meta = { persist: true };
 const NOBODY = [];
 const TOP = { from: 0, to: 0 };
+// Pages that a fling passes through aren't worth reading.
+const SETTLE_MS = 200;
 const OUT_OF_DATE = 400;
 const NOT_ON = 409;
 
@@ -29,24 +31,26 @@ function useOutlook() {
 function useGridPages({ enabled, radiusKm, outlook }) {
   const cache = useQueryClient();
   const inSight = useRef(TOP);
+  const settling = useRef(undefined);
+  useEffect(() => () => clearTimeout(settling.current), [enabled]);
   const scope = `${radiusKm} ${outlook}`;
 
   async function queryFn({ signal }) {
     const known = cache.getQueryData(FEED_KEY);
-    const read = (pages) =>
-      rereadPages(
-        pages,
-        () => inSight.current,
-        (cursor) => fetchFeedPage({ radiusKm, cursor }, signal),
-      );
-    const fresh = await read(known?.scope === scope ? known.pages : []).catch((error) => {
+    const readPage = (cursor) => fetchFeedPage({ radiusKm, cursor }, signal);
+    async function read({ pages, startedAt }) {
+      const fresh = await rereadPages(pages, () => inSight.current, readPage);
+      return { ...fresh, scope, startedAt, readAt: Date.now() };
+    }
+    const fromTheTop = () => read({ pages: [], startedAt: Date.now() });
+    if (known?.scope !== scope) return fromTheTop();
+    return read(known).catch((error) => {
       if (error.status !== OUT_OF_DATE) throw error;
-      return read([]);
+      return fromTheTop();
     });
-    return { ...fresh, scope, readAt: Date.now() };
   }
   const query = useQuery({ queryKey: FEED_KEY, queryFn, enabled, meta });
-  const { data, refetch, isFetching, isError } = query;
+  const { data, refetch, isError } = query;
 
   const outdated = data !== undefined && data.scope !== scope;
   useEffect(() => {
@@ -68,14 +72,14 @@ function useGridPages({ enabled, radiusKm, outlook }) {
   const cursor = data?.pages.at(-1).nextCursor;
   return {
     query,
-    scope,
     outdated,
     more,
     complete: data !== undefined && !cursor,
     loadMore: () => cursor && !outdated && !more.isPending && more.mutate({ cursor, readAt: data.readAt }),
     lookAt(pages) {
       inSight.current = pages;
-      if (pages.from < data?.freshFrom && !isFetching && !isError) refetch();
+      clearTimeout(settling.current);
+      if (pages.from < data?.freshFrom && !isError) settling.current = setTimeout(() => refetch(), SETTLE_MS);
     },
   };
 }

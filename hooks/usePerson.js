@@ -51,6 +51,10 @@ export function usePing(person) {
       else if (latestMatch.get()?.person.id !== person.id) markPing(cache, person.id, 'sent');
       cache.invalidateQueries({ queryKey: [...PERSON_KEY, person.id] });
     },
-    onError: (error) => error.refused && cache.invalidateQueries({ queryKey: ME_KEY, exact: true }),
+    onError(error) {
+      // A refusal means that the pings ran out, or that one of the two is no longer on.
+      if (error.refused)
+        for (const queryKey of [ME_KEY, [...PERSON_KEY, person.id]]) cache.invalidateQueries({ queryKey });
+    },
   });
 }

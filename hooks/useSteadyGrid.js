@@ -4,12 +4,13 @@ import { holdStill } from '@/src/utils/feedPages';
 
 /** The places to draw, which don't move while `held`, and how many newcomers are `waiting` for that to end. */
 export function useSteadyGrid({ places, data }, held) {
-  const scope = data?.scope;
-  const [last, setLast] = useState({ places, scope, held, shown: places });
+  // A feed that started again from the top has another order, so there is nothing to hold.
+  const startedAt = data?.startedAt;
+  const [last, setLast] = useState({ places, startedAt, held, shown: places });
   let { shown } = last;
   if (last.places !== places || last.held !== held) {
-    shown = held && last.scope === scope ? holdStill(shown, places) : places;
-    setLast({ places, scope, held, shown });
+    shown = held && last.startedAt === startedAt ? holdStill(shown, places) : places;
+    setLast({ places, startedAt, held, shown });
   }
 
   const waiting = useMemo(() => {

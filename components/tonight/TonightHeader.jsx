@@ -33,6 +33,8 @@ export function TonightHeader({ feed, radiusKm, onRadius, held, bar, hero, notic
   const { demo } = useConfig();
   const offline = useOffline();
   const sideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM && on;
+  // With no cards to keep, a failed read is told in their place.
+  const stale = feed.error ? feed.places.length > 0 : offline && feed.data;
   const half = sideBySide && styles.half;
 
   return (
@@ -48,7 +50,7 @@ export function TonightHeader({ feed, radiusKm, onRadius, held, bar, hero, notic
         {on && <RadiusCard radiusKm={radiusKm} onChoose={onRadius} feed={feed} style={half} />}
       </View>
       {notices}
-      {feed.places.length > 0 && (offline || feed.error) && <StaleNotice feed={feed} offline={offline} />}
+      {stale && <StaleNotice feed={feed} offline={offline} />}
       {on && <PingedYou people={feed.pingedYou} held={held} />}
       {feed.places.length > 0 && (
         <SectionLabel label="Out now" action={demo && <Pill label="Demo: sample people" />} style={styles.section} />
