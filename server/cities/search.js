@@ -1,4 +1,5 @@
-import { distanceKm } from './distance.js';
+import { distance } from 'geokdbush';
+
 import { foldName } from './fold.js';
 import { openKeys } from './sortedKeys.js';
 
@@ -68,7 +69,7 @@ export function createSearch({ places, areas, keys }) {
 
         const place = keys.place[key];
         if (qualifier && !isIn(place, qualifier)) continue;
-        if (near) score += nearness(distanceKm(near.lat, near.lon, places.lat[place], places.lon[place]));
+        if (near) score += nearness(distance(near.lon, near.lat, places.lon[place], places.lat[place]));
         const shown = districts ? place : places.town[place];
         shortlist.offer(shown, shown === place ? score : score + DISTRICT_FOR_ITS_CITY);
       }

@@ -1,14 +1,19 @@
 import { readAreas } from './areas.js';
+import { readCounties } from './counties.js';
 import { attachDistricts } from './districts.js';
 import { readPlaces } from './geonames.js';
-import { indexOfPoints } from './helpers.js';
+import { buildLandmarks } from './landmarks.js';
+import { readPostalAreas } from './postalTowns.js';
 import { buildSearchKeys } from './searchKeys.js';
 import { countriesByZone } from './zoneCountries.js';
 import { packTexts } from '../packedTexts.js';
 
 /** All that look-up and search need, as columns: a place is its position in them. */
 export function buildTable() {
-  const places = readPlaces();
+  const known = readPlaces();
+  const { postalAreas, postalTowns } = readPostalAreas(known);
+  const places = [...known, ...postalTowns];
+  const { outlines, countyOf } = readCounties();
   attachDistricts(places);
   const { areas, areaOf } = readAreas(places);
   const zones = [...new Set(places.map(({ zone }) => zone))];
@@ -18,18 +23,18 @@ export function buildTable() {
   return {
     areas,
     zones,
-    zoneCountries: countriesByZone(places),
+    zoneCountries: countriesByZone(known),
     places: {
       id: column(Uint32Array, ({ id }) => id),
       name: packTexts(places.map(({ name }) => name)),
       lat: column(Float32Array, ({ lat }) => lat),
       lon: column(Float32Array, ({ lon }) => lon),
-      population: column(Uint32Array, ({ population }) => population),
       area: column(Uint16Array, areaOf),
       zone: column(Uint16Array, ({ zone }) => zones.indexOf(zone)),
       town: column(Uint32Array, (place) => positions.get(place.parent ?? place)),
     },
-    spatial: new Uint8Array(indexOfPoints(places).data),
+    counties: outlines,
+    landmarks: buildLandmarks(places, postalAreas, { countyOf, positionOf: (place) => positions.get(place) }),
     keys: buildSearchKeys(places),
   };
 }

@@ -41,7 +41,7 @@ function keysOf(place, shortForms) {
   const name = foldName(place.name);
 
   for (const form of shortForms) add(form, KIND.shortForm);
-  for (const key of [name, foldName(place.asciiName)]) add(key, KIND.name);
+  for (const key of [name, ...place.spellings.map(foldName)]) add(key, KIND.name);
   for (const [written, typed] of SPELLINGS) add(name.replace(written, typed), KIND.name);
   // A smaller place keeps only its names in other scripts, which are mostly the local ones.
   for (const other of place.otherNames) {
