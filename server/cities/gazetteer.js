@@ -4,7 +4,7 @@ import { createSearch } from './search.js';
 import { readTable } from './tableFile.js';
 import { zonesAt } from './zones.js';
 
-export function createGazetteer(table) {
+function createGazetteer(table) {
   const { places, areas, zones } = table;
   const townsAt = createLocator(table);
   const placesNamed = createSearch(table);

@@ -1,11 +1,17 @@
-import { around, distance } from 'geokdbush';
+import { EARTH_RADIUS_KM } from '@tonight/rules/grid';
 import KDBush from 'kdbush';
 
+import { encloses, tileOf } from './outlines.js';
 import { zonesAt } from './zones.js';
 
 const TOWNS_NAMED = 3;
 const FARTHEST_KM = 100;
-const LANDMARKS_HEARD = { small: 12, large: 5 };
+const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
+// Each layer is searched ever wider, until it has given enough landmarks.
+const SEARCHES = {
+  small: { enough: 8, withinKm: [6, 12, 25, 50, FARTHEST_KM] },
+  large: { enough: 3, withinKm: [25, 50, FARTHEST_KM] },
+};
 const ACROSS_COUNTY_LINE = 0.1;
 
 // Steep, so that the landmarks next door decide. The half kilometre keeps one from winning just by being underfoot.
@@ -14,36 +20,52 @@ function fallOff(km) {
   return 1 / (squared * squared * squared);
 }
 
-/** By the even-odd rule, over rings of longitudes and latitudes in turn. */
-function encloses(rings, { lat, lon }) {
-  let inside = false;
-  for (const ring of rings) {
-    for (let at = 2; at < ring.length; at += 2) {
-      if (ring[at + 1] > lat === ring[at - 1] > lat) continue;
-      const along = (lat - ring[at + 1]) / (ring[at - 1] - ring[at + 1]);
-      if (lon < ring[at] + along * (ring[at - 2] - ring[at])) inside = !inside;
+/**
+ * A layer's nearby landmarks that are `wanted`, with their distances, taking the ground as flat. Not geokdbush's
+ * `around`, which reads the whole world when its filter passes too few, as on a small island.
+ */
+function nearestIn({ index, lat, lon, enough, withinKm }, point, wanted) {
+  const squeeze = Math.cos((point.lat * Math.PI) / 180);
+  let found;
+  for (const limitKm of withinKm) {
+    const tall = limitKm / KM_PER_DEGREE;
+    const wide = Math.min(180, tall / squeeze);
+    const overDateLine = Math.abs(point.lon) + wide > 180;
+    found = [];
+    for (const centre of overDateLine ? [point.lon, point.lon - Math.sign(point.lon) * 360] : [point.lon]) {
+      for (const at of index.range(centre - wide, point.lat - tall, centre + wide, point.lat + tall)) {
+        const km = KM_PER_DEGREE * Math.sqrt(((lon[at] - centre) * squeeze) ** 2 + (lat[at] - point.lat) ** 2);
+        if (km <= limitKm && wanted(at)) found.push({ at, km });
+      }
     }
+    if (found.length >= enough) break;
   }
-  return inside;
+  return found;
+}
+
+function countriesAt(point, { tiles, depth, zoneCountries }) {
+  const parts = tiles.get(tileOf(point, depth));
+  if (!parts) return zonesAt(point).flatMap((zone) => zoneCountries[zone] ?? []);
+  return parts.filter(({ rings }) => !rings || encloses(rings, point)).flatMap(({ countries }) => countries);
 }
 
 /** Gives a function from a point to the places that a local would most likely name there, best first. */
-export function createLocator({ places, areas, zoneCountries, counties, landmarks }) {
+export function createLocator({ places, areas, borders, counties, landmarks }) {
   const layers = Object.entries(landmarks).map(([size, layer]) => ({
     ...layer,
-    index: KDBush.from(new Uint8Array(layer.index).buffer),
-    heard: LANDMARKS_HEARD[size],
+    index: KDBush.from(layer.index),
+    ...SEARCHES[size],
   }));
 
   function landmarksAround(point) {
     // The open sea is in no country, and any shore will do.
-    const countries = zonesAt(point).flatMap((zone) => zoneCountries[zone] ?? []);
+    const countries = countriesAt(point, borders);
     const isAtHome = (town) => !countries.length || countries.includes(areas[places.area[town]].country);
     const found = [];
-    for (const { index, heard, lat, lon, town, seat, county, weight } of layers) {
-      for (const at of around(index, point.lon, point.lat, heard, FARTHEST_KM, (near) => isAtHome(town[near]))) {
-        const pull = weight[at] * fallOff(distance(point.lon, point.lat, lon[at], lat[at]));
-        found.push({ town: town[at], seat: seat[at], county: county[at], pull });
+    for (const layer of layers) {
+      const { town, seat, county, weight } = layer;
+      for (const { at, km } of nearestIn(layer, point, (near) => isAtHome(town[near]))) {
+        found.push({ town: town[at], seat: seat[at], county: county[at], pull: weight[at] * fallOff(km) });
       }
     }
     return found;

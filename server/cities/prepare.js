@@ -2,12 +2,11 @@
 import { existsSync } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { serialize } from 'node:v8';
 
 import { waitForLock } from 'fs-native-extensions';
 
 import { buildTable } from './source/buildTable.js';
-import { tablePath } from './tableFile.js';
+import { bytesOfTable, tablePath } from './tableFile.js';
 
 const path = await tablePath();
 const folder = dirname(path);
@@ -19,7 +18,7 @@ await waitForLock(lock.fd);
 if (!existsSync(path)) {
   console.log('Preparing the table of cities. This happens once.');
   const draft = join(folder, 'draft');
-  await writeFile(draft, serialize(buildTable()), { flush: true });
+  await writeFile(draft, bytesOfTable(buildTable()), { flush: true });
   for (const file of await readdir(folder)) if (file.endsWith('.table')) await rm(join(folder, file));
   await rename(draft, path);
 }

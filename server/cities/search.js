@@ -13,6 +13,8 @@ const WHOLE_KEY = [1, -0.5, 0.3, 3];
 const START_OF_KEY = [0, -1.2, -1.6, -3];
 const TYPO = -3;
 const DISTRICT_FOR_ITS_CITY = -0.5;
+// One or two letters match tens of thousands of keys, of which only the weighty are worth ranking.
+const leastScore = (letters) => (letters < 3 ? 4 : -Infinity);
 const NEXT_DOOR = 2.4;
 const nearness = (km) => NEXT_DOOR * Math.max(0, 1 - Math.log10(1 + km / 30) / 2.2);
 
@@ -65,6 +67,7 @@ export function createSearch({ places, areas, keys }) {
         // Whole matches sort first, and only a whole name takes a qualifier.
         if (qualifier && !whole) return;
         let score = keys.size[key] + (whole ? WHOLE_KEY : START_OF_KEY)[keys.kind[key]] + handicap;
+        if (!whole && score < leastScore(depth)) continue;
         if (score + (near ? NEXT_DOOR : 0) <= shortlist.toBeat) continue;
 
         const place = keys.place[key];

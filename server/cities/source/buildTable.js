@@ -1,11 +1,11 @@
 import { readAreas } from './areas.js';
+import { readBorders } from './borders.js';
 import { readCounties } from './counties.js';
 import { attachDistricts } from './districts.js';
 import { readPlaces } from './geonames.js';
 import { buildLandmarks } from './landmarks.js';
 import { readPostalAreas } from './postalTowns.js';
 import { buildSearchKeys } from './searchKeys.js';
-import { countriesByZone } from './zoneCountries.js';
 import { packTexts } from '../packedTexts.js';
 
 /** All that look-up and search need, as columns: a place is its position in them. */
@@ -23,7 +23,7 @@ export function buildTable() {
   return {
     areas,
     zones,
-    zoneCountries: countriesByZone(known),
+    borders: readBorders(known),
     places: {
       id: column(Uint32Array, ({ id }) => id),
       name: packTexts(places.map(({ name }) => name)),

@@ -1,17 +1,18 @@
 import { feature } from 'topojson-client';
 
 import { readPackageJson } from './helpers.js';
+import { ringsOf } from '../outlines.js';
 
 /**
- * The outlines of US counties by FIPS code, each a list of rings of longitudes and latitudes in turn, and a
+ * The outlines of US counties by FIPS code, and a
  * function that gives a place's code: the state's times 1000 plus the county's, or 0 outside the US.
  */
 export function readCounties() {
   const atlas = readPackageJson('us-atlas', 'counties-10m.json');
   const outlines = new Map(
-    feature(atlas, atlas.objects.counties).features.map(({ id, geometry: { type, coordinates } }) => [
+    feature(atlas, atlas.objects.counties).features.map(({ id, geometry }) => [
       Number(id),
-      (type === 'Polygon' ? coordinates : coordinates.flat()).map((ring) => new Float32Array(ring.flat())),
+      ringsOf(geometry).map((ring) => new Float32Array(ring.flat())),
     ]),
   );
 

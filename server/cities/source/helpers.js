@@ -17,7 +17,7 @@ export function groupBy(items, keyOf) {
 }
 
 export function indexOfPoints(points) {
-  const index = new KDBush(points.length, 16, Float32Array);
+  const index = new KDBush(points.length, 6, Float32Array);
   for (const { lon, lat } of points) index.add(lon, lat);
   return index.finish();
 }

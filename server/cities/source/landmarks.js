@@ -42,7 +42,7 @@ export function buildLandmarks(places, postalAreas, { countyOf, positionOf }) {
   const ofDistrict = (district) => ({ at: district, town: district.parent, weight: weightOfDistrict(district) });
   const ofPostalArea = (at) => ({ at, town: at.place.parent ?? at.place, weight: weightOfPartOf(at.place) });
   const layer = (landmarks) => ({
-    index: new Uint8Array(indexOfPoints(landmarks.map(({ at }) => at)).data),
+    index: indexOfPoints(landmarks.map(({ at }) => at)).data,
     lat: new Float32Array(landmarks.map(({ at }) => at.lat)),
     lon: new Float32Array(landmarks.map(({ at }) => at.lon)),
     county: new Uint16Array(landmarks.map(({ at }) => countyOf(at))),

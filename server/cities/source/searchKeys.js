@@ -2,7 +2,7 @@ import { foldName } from '../fold.js';
 import { packTexts } from '../packedTexts.js';
 
 const KIND = { name: 0, laterWord: 1, otherName: 2, shortForm: 3 };
-const OTHER_NAMES_FROM = 5000;
+const OTHER_NAMES_FROM = 15_000;
 const LONGEST_KEY = 40;
 
 // What people type that GeoNames lacks or gives to several places, by country and name.
