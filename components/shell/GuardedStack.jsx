@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '../ErrorState';
 import { GUTTER } from '@/constants/layout';
+import { useCrashReports } from '@/hooks/useCrashReports';
 import { useMeQuery } from '@/hooks/useMe';
 import { STAGE_ROUTES, useStage } from '@/hooks/useStage';
 import { useTheme } from '@/hooks/useTheme';
@@ -11,6 +12,7 @@ export function GuardedStack() {
   const { colors } = useTheme();
   const { stage } = useStage();
   const me = useMeQuery();
+  useCrashReports();
 
   if (!stage) {
     return (

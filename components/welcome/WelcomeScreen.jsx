@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { NightRadar } from './NightRadar';
+import { ProviderButtons } from './ProviderButtons';
 import { Button } from '../Button';
 import { NeonCard } from '../NeonCard';
 import { Screen } from '../Screen';
@@ -56,6 +57,7 @@ export function WelcomeScreen() {
         onSubmitEditing={submit}
       />
       <Button label="Send me a code" busy={send.isPending} onPress={submit} />
+      <ProviderButtons />
       <Text variant="small" centred>
         For adults, 18 and over. New or returning, you start here.
       </Text>

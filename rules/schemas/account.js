@@ -15,9 +15,6 @@ export const emailProofSchema = z.object({
     .regex(new RegExp(`^\\d{${LIMITS.codeDigits}}$`), CODE_HELP),
 });
 
-/** Where the browser hands a provider's answer back to the phone app. */
-export const PHONE_RETURN_URL = 'tonight://welcome';
-
 const providerField = z.literal('oidc', { error: "That sign-in provider isn't known." });
 const PROOF_HELP = "That sign-in didn't finish. Start it again.";
 const proofField = (max) => z.string({ error: PROOF_HELP }).min(1, PROOF_HELP).max(max, PROOF_HELP);

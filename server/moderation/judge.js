@@ -10,6 +10,12 @@ const CONSEQUENCES = {
   suspend: (app, tx, { accusedId }) => suspendMember(app, tx, accusedId, 'moderator'),
 };
 
+/** What an erased member wrote, or had written about them, was kept only while the report was open. */
+async function forgetErased(tx, { id, accusedId, reporterId }) {
+  if (!accusedId) await tx.deleteFrom('reports').where('id', '=', id).execute();
+  else if (!reporterId) await tx.updateTable('reports').set({ note: null }).where('id', '=', id).execute();
+}
+
 export function judgeReport(app, moderatorId, reportId, action) {
   return inTransaction(app, async (tx) => {
     const found = await tx.selectFrom('reports').select('accusedId').where('id', '=', reportId).executeTakeFirst();
@@ -29,14 +35,7 @@ export function judgeReport(app, moderatorId, reportId, action) {
     }
     await recordDecision(app, tx, { memberId: accusedId, moderatorId, action, targetType, reason });
     if (accusedId) await CONSEQUENCES[action](app, tx, report);
-    // What an erased member wrote, or had written about them, was kept only while the report was open.
-    else await tx.deleteFrom('reports').where('id', '=', reportId).execute();
-    await tx
-      .updateTable('reports')
-      .set({ note: null })
-      .where('id', '=', reportId)
-      .where('reporterId', 'is', null)
-      .execute();
+    await forgetErased(tx, report);
   });
 }
 

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { dossierReply, dossiersOf } from './dossiers.js';
 import { photoLink } from '../photos/links.js';
 import { readPage } from '../safety/paging.js';
+import { videoLink } from '../videos/links.js';
 
 export const reportReply = z.object({
   id: z.string(),
@@ -28,7 +29,7 @@ function evidenceView(app, { photoKeys = [], videoKey, ...fields }) {
   return {
     text: Object.fromEntries(Object.entries(fields).filter(([, value]) => value && typeof value === 'string')),
     photoUrls: photoKeys.map((key) => photoLink(app, key)),
-    videoUrl: null,
+    videoUrl: videoKey ? videoLink(app, videoKey) : null,
   };
 }
 

@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@tonight/rules/durations';
-import { PHONE_RETURN_URL, providerStartSchema } from '@tonight/rules/schemas/account';
+import { PHONE_RETURN_URL } from '@tonight/rules/providers';
+import { providerStartSchema } from '@tonight/rules/schemas/account';
 import { z } from 'zod';
 
 import { beginAttempt, finishAttempt } from './attempts.js';

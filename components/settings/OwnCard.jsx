@@ -1,0 +1,41 @@
+import { firstNameOf } from '@tonight/rules/text';
+import { TIERS } from '@tonight/rules/tiers';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '../Avatar';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Pill } from '../Pill';
+import { Text } from '../Text';
+import { INTENT_LABELS } from '@/constants/labels';
+
+export function OwnCard({ me: { profile, age, tier } }) {
+  return (
+    <Card>
+      <View style={styles.top}>
+        <Avatar url={profile.photoUrls[0]} label="Your photo" size={88} />
+        <View style={styles.words}>
+          <Text variant="eyebrow">{TIERS[tier].label}</Text>
+          <Text variant="title" numberOfLines={2}>{`${firstNameOf(profile.name)}, ${age}`}</Text>
+          <Text variant="small" numberOfLines={1}>
+            {profile.city}
+          </Text>
+        </View>
+      </View>
+      {Boolean(profile.bio) && <Text numberOfLines={3}>{profile.bio}</Text>}
+      <View style={styles.intents}>
+        {profile.intents.map((intent) => (
+          <Pill key={intent} label={INTENT_LABELS[intent]} />
+        ))}
+      </View>
+      <Button small label="Edit profile" icon="create-outline" onPress={() => router.push('/edit-profile')} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+  words: { flex: 1, gap: 2 },
+  intents: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});

@@ -1,0 +1,76 @@
+import { useMutation } from '@tanstack/react-query';
+import { LEGAL_PAGES } from '@tonight/rules/legalPages';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Linking, StyleSheet } from 'react-native';
+
+import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { OwnCard } from './OwnCard';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+import { Screen } from '../Screen';
+import { SectionLabel } from '../SectionLabel';
+import { Text } from '../Text';
+import { useAccount } from '@/contexts/AccountContext';
+import { useMe } from '@/hooks/useMe';
+import { absoluteUrl } from '@/src/api/links';
+import { toastError } from '@/src/services/toasts';
+
+function Group({ label, children }) {
+  return (
+    <>
+      <SectionLabel label={label} />
+      <Card style={styles.group}>{children}</Card>
+    </>
+  );
+}
+
+const LinkRow = ({ to, ...row }) => <ListRow {...row} onPress={() => router.push(to)} />;
+
+function Exits({ email }) {
+  const { signOut } = useAccount();
+  const leaving = useMutation({ mutationFn: signOut, onError: toastError });
+  const [deleting, setDeleting] = useState(false);
+  return (
+    <>
+      <Text variant="small" centred>
+        {`Signed in ${email ? `as ${email}` : 'with a provider'}. Signing out also takes you off for tonight.`}
+      </Text>
+      <Button label="Sign out" variant="outlined" busy={leaving.isPending} onPress={() => leaving.mutate()} />
+      <Button label="Delete account" variant="danger" onPress={() => setDeleting(true)} />
+      <DeleteAccountDialog visible={deleting} onClose={() => setDeleting(false)} />
+    </>
+  );
+}
+
+export function YouScreen() {
+  const me = useMe();
+  if (!me?.profile) return null;
+  return (
+    <Screen title="You">
+      <OwnCard me={me} />
+      <Group label="Safety">
+        <LinkRow to="/blocked" icon="ban-outline" title="Blocked people" />
+        {me.moderator && (
+          <LinkRow to="/moderation" icon="flag-outline" title="Reports queue" subtitle="For moderators" />
+        )}
+      </Group>
+      <Group label="About">
+        {Object.entries(LEGAL_PAGES).map(([name, title]) => (
+          <ListRow
+            key={name}
+            role="link"
+            title={title}
+            trailing={<Icon name="open-outline" size={18} color="quiet" />}
+            onPress={() => Linking.openURL(absoluteUrl(`/legal/${name}`))}
+          />
+        ))}
+      </Group>
+      <Exits email={me.email} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: 0, paddingVertical: 6 } });
