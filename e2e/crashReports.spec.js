@@ -3,6 +3,7 @@ import { button } from './support/signUp.js';
 import { startCrashReceiver } from '../server/test/support/crashReceiver.js';
 
 const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   receiver: async ({}, use) => {
     const receiver = await startCrashReceiver();
     await use(receiver);

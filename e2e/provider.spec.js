@@ -3,6 +3,7 @@ import { button } from './support/signUp.js';
 import { browseProvider, startProvider } from '../server/test/support/provider.js';
 
 const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   provider: async ({}, use) => {
     const provider = await startProvider();
     await use(provider);

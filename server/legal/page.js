@@ -1,5 +1,5 @@
 const STYLE = `
-  :root { color-scheme: light dark; }
+  :root { color-scheme: light dark; background: light-dark(#f8fafc, #0f0f0f); color: light-dark(#1e293b, #ffffff); }
   body { max-width: 36rem; margin: auto; padding: 1.25rem; font: 1rem/1.55 system-ui, sans-serif; }
   h1 { font-size: 2.25rem; font-weight: 900; line-height: 1.1; letter-spacing: -0.04em; }
   h2 { margin: 1.75rem 0 0; font-size: 1.2rem; }
