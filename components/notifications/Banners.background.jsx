@@ -35,6 +35,8 @@ export default function Banners() {
     return PushService.onNotification((notification) => show(notification));
   }, []);
 
+  // A match opens its own sheet on every screen, so it needs no banner from the socket.
+  useSocketEvent('ping:new', ({ person }) => PushService.deliver({ kind: 'ping', person }));
   useSocketEvent('message:new', (message) => {
     if (message.senderId !== accountId) PushService.deliver({ kind: 'message', message });
   });
