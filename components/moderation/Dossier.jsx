@@ -25,7 +25,10 @@ export function Dossier({ member: { name, age, photoUrl, suspendedBy, openReport
       <ListRow
         leading={<Avatar url={photoUrl} size={44} />}
         title={`${name ?? 'No profile'}, ${age}`}
-        subtitle={joined(STANDINGS[suspendedBy], `${openReports} open ${openReports === 1 ? 'report' : 'reports'}`)}
+        subtitle={joined(
+          STANDINGS[suspendedBy],
+          openReports && `${openReports} open ${openReports === 1 ? 'report' : 'reports'}`,
+        )}
       />
       {history.length === 0 && <Text variant="small">No earlier decisions.</Text>}
       {history.map(({ action, reason, moderator, decidedAt }, index) => (

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { PINGED_YOU_KEY } from '@/hooks/useFeed';
 import { latestMatch, markPing } from '@/hooks/usePerson';
 import { useSocketEvent } from '@/hooks/useSocketEvent';
-import { toast } from '@/src/services/toasts';
+import { PushService } from '@/src/services/PushService';
 
 /** Marks pings and shows matches, on whichever screen the member is. */
 export default function Pings() {
@@ -28,7 +28,7 @@ export default function Pings() {
       // Loaded now, so that its animation library stays out of the web's first load.
       import('./MatchSheet').then(
         ({ MatchSheet }) => setShown({ MatchSheet, match }),
-        () => toast(`You matched with ${match.person.firstName}.`, { icon: 'heart' }),
+        () => PushService.deliver({ kind: 'match', ...match }),
       );
     });
     return () => {

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { LEGAL_PAGES } from '@tonight/rules/legalPages';
+import { TIERS } from '@tonight/rules/tiers';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Linking, StyleSheet } from 'react-native';
@@ -51,6 +52,20 @@ export function YouScreen() {
   return (
     <Screen title="You">
       <OwnCard me={me} />
+      <Group label="Membership">
+        <LinkRow
+          to="/subscription"
+          icon="diamond-outline"
+          title="Subscription"
+          subtitle={`${TIERS[me.tier].label} · up to ${me.maxRadiusKm} km`}
+        />
+        <LinkRow
+          to="/travel"
+          icon="airplane-outline"
+          title="Travel Mode"
+          subtitle={me.trip ? `Visiting ${me.trip.name}` : 'Set a city before you arrive'}
+        />
+      </Group>
       <Group label="Safety">
         <LinkRow to="/blocked" icon="ban-outline" title="Blocked people" />
         {me.moderator && (

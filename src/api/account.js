@@ -4,7 +4,7 @@ export const fetchConfig = () => api.get('/config');
 export const requestCode = (email) => api.post('/auth/code', { email });
 export const beginProviderSignIn = (provider, platform) => api.post('/auth/provider', { provider, platform });
 export const proveIdentity = (proof) => api.post('/auth/signin', proof);
-export const revokeToken = () => api.post('/auth/signout');
+export const revokeToken = () => api.post('/auth/signout', {});
 export const fetchMe = () => api.get('/me');
 export const eraseMe = () => api.delete('/me');
 export const passAgeGate = (answer) => api.post('/age', answer);
