@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Photo } from '../Photo';
 import { Text } from '../Text';
+import { VideoTile } from '../video/VideoTile';
 import { RADII } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -28,7 +29,7 @@ export function Quoted({ label, children }) {
 }
 
 /** The copy that was taken when the report was sent. */
-export function Evidence({ evidence: { text, photoUrls, videoUrl } }) {
+export function Evidence({ evidence: { text, photoUrls, videoUrl, durationS } }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.evidence, { backgroundColor: colors.inset, borderColor: colors.border }]}>
@@ -40,6 +41,7 @@ export function Evidence({ evidence: { text, photoUrls, videoUrl } }) {
             </Quoted>
           ),
       )}
+      {videoUrl && <VideoTile url={videoUrl} seconds={durationS} />}
       {photoUrls.length > 0 && (
         <View style={styles.photos}>
           {photoUrls.map((url, index) => (

@@ -9,7 +9,7 @@ async function messageEvidence(tx, reporterId, messageId) {
   const message = await tx
     .selectFrom('messages')
     .innerJoin('chatMembers as seat', 'seat.chatId', 'messages.chatId')
-    .select(['senderId', 'type', 'body', 'videoKey', 'sentAt'])
+    .select(['senderId', 'type', 'body', 'videoKey', 'durationS', 'sentAt'])
     .where('messages.id', '=', messageId)
     .where('seat.userId', '=', reporterId)
     .whereRef('sentAt', '>', 'seat.historyAfter')

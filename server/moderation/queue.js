@@ -17,6 +17,7 @@ export const reportReply = z.object({
     text: z.record(z.string(), z.string()),
     photoUrls: z.array(z.string()),
     videoUrl: z.string().nullable(),
+    durationS: z.int().nullable(),
   }),
   accused: dossierReply.nullable(),
 });
@@ -25,11 +26,12 @@ export const reportReply = z.object({
 const QUEUE_PLACE = sql`epoch_ms(reports.created_at)
   + case when reason = 'underage' or suspended_at is not null then 0 else 1e14 end`;
 
-function evidenceView(app, { photoKeys = [], videoKey, ...fields }) {
+function evidenceView(app, { photoKeys = [], videoKey, durationS = null, ...fields }) {
   return {
     text: Object.fromEntries(Object.entries(fields).filter(([, value]) => value && typeof value === 'string')),
     photoUrls: photoKeys.map((key) => photoLink(app, key)),
     videoUrl: videoKey ? videoLink(app, videoKey) : null,
+    durationS,
   };
 }
 
