@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { messagesShownIn, requireChat } from './visibility.js';
+import { messagesShownIn, requireChat, viewersOf } from './visibility.js';
 import { notFound } from '../platform/refusal.js';
 
 const RECEIPT_BATCH = 500;
@@ -8,12 +8,10 @@ const RECEIPT_BATCH = 500;
 /** Marks a message as delivered, with the earlier ones that this member was sent, and tells each sender. */
 export async function confirmDelivery(app, viewerId, messageId) {
   const { db } = app;
-  const target = await db
-    .selectFrom('messages')
-    .innerJoin('openChats as chat', 'chat.id', 'messages.chatId')
-    .selectAll('chat')
-    .select('sentAt')
-    .where('messages.id', '=', messageId)
+  const message = db.selectFrom('messages').where('messages.id', '=', messageId);
+  const target = await viewersOf(db, message.select('chatId'))
+    .selectAll()
+    .select(message.select('sentAt').as('sentAt'))
     .where('viewerId', '=', viewerId)
     .executeTakeFirst();
   if (!target) throw notFound('message');

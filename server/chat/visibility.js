@@ -6,9 +6,12 @@ import { notHidden } from '../profiles/people.js';
 
 export const chatsOpenTo = (db, viewerId) => db.selectFrom('openChats as chat').where('chat.viewerId', '=', viewerId);
 
+/** The rows of `open_chats` for one chat. `chatId` is an id, or an expression that gives one. */
+export const viewersOf = (db, chatId) => db.selectFrom(sql`chat_viewers(${chatId})`.as('chat'));
+
 /** The viewer's row of `open_chats`. Throws the same 404 for a chat that is hidden as for none. */
 export async function requireChat(db, viewerId, chatId) {
-  const chat = await chatsOpenTo(db, viewerId).selectAll().where('id', '=', chatId).executeTakeFirst();
+  const chat = await viewersOf(db, chatId).selectAll().where('viewerId', '=', viewerId).executeTakeFirst();
   if (!chat) throw notFound('chat');
   return chat;
 }
@@ -37,10 +40,8 @@ export function messagesShownIn(db, { id, viewerId, historyAfter }) {
 
 /** The ids of everyone who is to hear of a message, its sender included. */
 export async function audienceOf(db, { chatId, senderId, sentAt }) {
-  const seats = await db
-    .selectFrom('openChats as chat')
+  const seats = await viewersOf(db, chatId)
     .select('viewerId')
-    .where('id', '=', chatId)
     .where('historyAfter', '<', sentAt)
     .where(notHidden(sql.ref('chat.viewerId'), senderId))
     .execute();
