@@ -39,6 +39,10 @@ export function indexOfRank(records, start, end, spotId, rank) {
   return start;
 }
 
+// From a value to the nearest and the farthest part of a range. Written without branches, which would be mispredicted.
+const gap = (value, min, max) => (Math.abs(value - min) + Math.abs(value - max) - (max - min)) * 0.5;
+const span = (value, min, max) => Math.abs(value - (min + max) * 0.5) + (max - min) * 0.5;
+
 /** A cube of space. It holds either smaller `parts` or `people`, in order of spot and then rank. */
 export class Region {
   offers = 0;
@@ -71,18 +75,18 @@ export class Region {
   }
 
   /** In square kilometres, as `chordSquared` is. */
-  nearestSquared(point) {
-    const dx = Math.max(0, this.minX / 1000 - point.x, point.x - this.maxX / 1000);
-    const dy = Math.max(0, this.minY / 1000 - point.y, point.y - this.maxY / 1000);
-    const dz = Math.max(0, this.minZ / 1000 - point.z, point.z - this.maxZ / 1000);
-    return dx * dx + dy * dy + dz * dz;
+  nearestSquared({ x, y, z }) {
+    const dx = gap(x * 1000, this.minX, this.maxX);
+    const dy = gap(y * 1000, this.minY, this.maxY);
+    const dz = gap(z * 1000, this.minZ, this.maxZ);
+    return (dx * dx + dy * dy + dz * dz) * 1e-6;
   }
 
-  farthestSquared(point) {
-    const dx = Math.max(point.x - this.minX / 1000, this.maxX / 1000 - point.x);
-    const dy = Math.max(point.y - this.minY / 1000, this.maxY / 1000 - point.y);
-    const dz = Math.max(point.z - this.minZ / 1000, this.maxZ / 1000 - point.z);
-    return dx * dx + dy * dy + dz * dz;
+  farthestSquared({ x, y, z }) {
+    const dx = span(x * 1000, this.minX, this.maxX);
+    const dy = span(y * 1000, this.minY, this.maxY);
+    const dz = span(z * 1000, this.minZ, this.maxZ);
+    return (dx * dx + dy * dy + dz * dz) * 1e-6;
   }
 
   #indexOf({ spot, key }) {
