@@ -81,7 +81,7 @@ export const GRADIENTS = {
   heroRim: ['#7C3AED', '#DB2777', '#06B6D4', '#7C3AED'],
   matchesHeader: ['#7C2B86', '#5D5FEF'],
   subscription: ['#1F1147', '#2D1B69'],
-  cardFade: { colors: [FIXED.nightClear, 'rgba(8, 8, 20, 0.78)', FIXED.nightFade], locations: [0.5, 0.72, 1] },
+  cardFade: { colors: [FIXED.nightClear, 'rgba(8, 8, 20, 0.78)', FIXED.nightFade], locations: [0.5, 0.7, 1] },
 };
 
 export const SHADOWS = {

@@ -180,3 +180,18 @@ test('Travel Mode centres the feed, and says why the status went off when it lap
   await expect(page.getByText('Travel Mode ended, so you went off')).toBeVisible();
   await expect(nightSwitch(page)).not.toBeChecked();
 });
+
+test('a wish to go off outlasts a restart', async ({ server, open }) => {
+  const ana = await outAt(server, 'Ana', 0);
+  const page = await open(ana);
+  await page.route('**/status', (route) => route.fulfill({ status: 500 }));
+  await nightSwitch(page).click();
+  await expect.poll(() => savedOnDevice(page)).toContain('failed');
+  await page.reload();
+  await expect(page.getByText(/^Still visible until/)).toBeVisible();
+  expect((await statusOf(ana)).active).toBe(true);
+
+  await page.unrouteAll();
+  await expect(page.getByText(PHRASES.statusOff)).toBeVisible();
+  expect((await statusOf(ana)).active).toBe(false);
+});

@@ -57,7 +57,8 @@ export function PersonScreen() {
   const me = useMe();
   const { query, card } = usePerson(id);
   const { width, height } = useWindowDimensions();
-  const photoHeight = Math.min(1.1 * Math.min(width, FORM_WIDTH), 0.45 * height);
+  // Low enough to leave Block and Report in sight on most phones, and never a letterbox.
+  const photoHeight = Math.max(0.8 * Math.min(width, FORM_WIDTH), 0.45 * height);
   // Answering a ping takes its card out of "Pinged you", and the distance and note shouldn't go with it.
   const [openedCard] = useState(card);
   const known = query.data ?? card;

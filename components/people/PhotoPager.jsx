@@ -7,6 +7,9 @@ import { FIXED } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
 import { useCalmMotion } from '@/hooks/useCalmMotion';
 
+// A tall photo loses more of its foot than its head.
+const FACE_HIGH = { top: '15%', left: '50%' };
+
 /** Swipes, or steps by its arrows. `thumbnailUrl` is already loaded, and shows until the first photo is. */
 export function PhotoPager({ urls, thumbnailUrl, name, style }) {
   const pager = useRef(null);
@@ -28,7 +31,7 @@ export function PhotoPager({ urls, thumbnailUrl, name, style }) {
       style={[styles.frame, style]}
       onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
     >
-      <Photo url={thumbnailUrl} style={StyleSheet.absoluteFill} />
+      <Photo url={thumbnailUrl} contentPosition={FACE_HIGH} style={StyleSheet.absoluteFill} />
       <ScrollView
         ref={pager}
         horizontal
@@ -43,6 +46,7 @@ export function PhotoPager({ urls, thumbnailUrl, name, style }) {
             <Photo
               key={place}
               url={url}
+              contentPosition={FACE_HIGH}
               label={`${name}, photo ${place + 1} of ${urls.length}`}
               style={[size, place === 0 && styles.seeThrough]}
             />
