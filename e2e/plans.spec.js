@@ -1,7 +1,6 @@
 import { LISBON, checkScreen, expect, kmNorthOf, setLocationPermission, test } from './support/index.js';
+import { button } from './support/signUp.js';
 import { hostPlan, membersNamed } from '../server/test/support/plans.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 
 test('Acceptance check 8: A joins a plan for two, and B sees "Full"', async ({ server, open }) => {
   const [host, ana, bea] = await membersNamed(server, 'Hugo Ana Bea');

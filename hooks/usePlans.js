@@ -1,8 +1,8 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
 
 import { useLocation } from './useLocation';
 import { useMe } from './useMe';
+import { useOnChange } from './useOnChange';
 import { actOnPlan, fetchOwnPlans, fetchPlan, fetchPlans, savePlan } from '@/src/api/plans';
 
 export const PLANS_KEY = ['plans'];
@@ -28,13 +28,7 @@ export function useNearbyPlans({ category, city }) {
     meta: { persist: true },
   });
 
-  const { refetch } = query;
-  const basis = access === 'checking' ? null : `${access} ${status.radiusKm} ${profile.cityId}`;
-  const lastBasis = useRef(basis);
-  useEffect(() => {
-    if (lastBasis.current && lastBasis.current !== basis) refetch();
-    lastBasis.current = basis;
-  }, [basis, refetch]);
+  useOnChange(access === 'checking' ? null : `${access} ${status.radiusKm} ${profile.cityId}`, query.refetch);
   return query;
 }
 

@@ -1,8 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { HOUR_MS, SECOND_MS } from '@tonight/rules/durations';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 
 import { ME_KEY, useMeQuery } from '@/hooks/useMe';
+import { useOnChange } from '@/hooks/useOnChange';
 import { useStore } from '@/hooks/useStore';
 import { serverAheadMs, serverNow } from '@/src/api/clock';
 import { afterLapses, nextLapse } from '@/src/utils/lapses';
@@ -28,11 +29,8 @@ export default function Tier() {
     return () => clearTimeout(timer);
   }, [lapsesAt, dataUpdatedAt, aheadMs, refetch, cache]);
 
-  const reach = `${me.tier} ${me.trip?.cityId}`;
-  const lastReach = useRef(reach);
-  useEffect(() => {
-    if (lastReach.current !== reach) cache.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'me' });
-    lastReach.current = reach;
-  }, [reach, cache]);
+  useOnChange(`${me.tier} ${me.trip?.cityId}`, () =>
+    cache.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== ME_KEY[0] }),
+  );
   return null;
 }

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 
 import { cubesAround } from './cubes.js';
 import { planRows, planView } from './planView.js';
-import { planIdsOf, shownTo } from './visibility.js';
+import { planIdsOf } from './visibility.js';
 import { loadGazetteer } from '../cities/gazetteer.js';
 import { knownCity } from '../travel/trips.js';
 
@@ -35,19 +35,16 @@ async function centreFor({ tripCell, tripName, ownCell, homeCityId }, { near, ci
   return city && { kind: 'city', name: city.name, point: city };
 }
 
-/** The ids of the next page's worth of plans in each cube around a point. */
-function nearbyIds(point, radiusKm, wanted) {
-  const { x, y, z } = spacePoint(point);
-  const within = (axis, km) => sql`${sql.ref(axis)} between ${km - radiusKm} and ${km + radiusKm}`;
-  return sql`(
-    select soonest.id from unnest(${cubesAround({ x, y, z }, radiusKm)}::integer[]) around, lateral (
-      select id, starts_at from plans plan
-      where cube = around and ${within('x', x)} and ${within('y', y)} and ${within('z', z)}
-        and (x - ${x}) ^ 2 + (y - ${y}) ^ 2 + (z - ${z}) ^ 2 <= ${chordSquaredOfKm(radiusKm)} and ${wanted}
-      order by starts_at, id limit ${PAGE + 1}
-    ) soonest
-    order by soonest.starts_at, soonest.id limit ${PAGE + 1}
-  )`;
+/** Up to one more row than a page. With no `point`, only the viewer's own plans. */
+async function pageRows(db, viewerId, { point, radiusKm, category = null, after }) {
+  const { x, y, z } = point ? spacePoint(point) : { x: 0, y: 0, z: 0 };
+  const cubes = point ? cubesAround({ x, y, z }, radiusKm) : [];
+  const { rows } = await sql`
+    select (listed).*, seats from plan_page(
+      ${viewerId}, ${cubes}, ${x}, ${y}, ${z}, ${radiusKm}, ${chordSquaredOfKm(radiusKm)},
+      ${category}, ${after.startsAt}, ${after.id}, ${PAGE + 1}
+    )`.execute(db);
+  return rows;
 }
 
 /** Plans within the radius, and the member's own wherever they are, soonest first. */
@@ -58,16 +55,7 @@ export async function listPlans(app, member, { category, cursor, ...query }) {
   const radiusKm = clampRadius(query.radiusKm ?? browsing.radiusKm ?? DEFAULT_RADIUS_KM, member.tier);
 
   const after = cursor?.startsAt > overBefore(now) ? cursor : { startsAt: overBefore(now), id: LAST_ID };
-  const wanted = sql`not cancelled and (starts_at, id) > (${after.startsAt}, ${after.id})
-    and ${category ? sql`category = ${category}` : sql`true`} and ${shownTo(member.id)}`;
-  const ownIds = sql`(select id from plans plan where id = any (array${planIdsOf(app.db, member.id)}) and ${wanted})`;
-  const ids = centre ? sql`${nearbyIds(centre.point, radiusKm, wanted)} union all ${ownIds}` : ownIds;
-  const rows = await planRows(app.db, member.id)
-    .where(sql`id = any (array(${ids}))`)
-    .orderBy('startsAt')
-    .orderBy('id')
-    .limit(PAGE + 1)
-    .execute();
+  const rows = await pageRows(app.db, member.id, { point: centre?.point, radiusKm, category, after });
 
   const last = rows[PAGE - 1];
   return {
@@ -83,7 +71,6 @@ export async function listOwnPlans(app, memberId) {
   const rows = await planRows(app.db, memberId)
     .where('id', 'in', planIdsOf(app.db, memberId))
     .where('startsAt', '>', overBefore(app.clock.now()))
-    .where(shownTo(memberId))
     .orderBy('startsAt')
     .limit(MOST_OWN)
     .execute();

@@ -3,9 +3,9 @@ import { wallClockAt } from '@tonight/rules/wallClock';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
-import { shownTo } from './visibility.js';
+import { plansShownTo } from './visibility.js';
 import { notFound } from '../platform/refusal.js';
-import { notHidden, personReply, personView } from '../profiles/people.js';
+import { personReply, personView } from '../profiles/people.js';
 
 export const planReply = z.strictObject({
   id: z.string(),
@@ -25,16 +25,11 @@ export const planReply = z.strictObject({
   attendees: z.array(personReply),
 });
 
-/** Plans, each with `seats`: one entry a member, which is null where the viewer may not see who it is. */
+/** The plans that a viewer may see, each with its `seats`. */
 export function planRows(db, viewerId) {
-  const seats = sql`(
-    select json_agg((
-      select json_build_object('id', id, 'name', name, 'photoKeys', photo_keys[1:1]) from listed_members
-      where id = seat.user_id and ${notHidden(viewerId, sql.ref('seat.userId'))}
-    ) order by joined_at)
-    from plan_members seat where plan_id = plan.id
-  )`;
-  return db.selectFrom('plans as plan').selectAll('plan').select(seats.as('seats'));
+  return plansShownTo(db, viewerId)
+    .selectAll('plan')
+    .select(sql`(select seats from plan_seats(plan.id, hidden.people))`.as('seats'));
 }
 
 export function planView(app, viewerId, row) {
@@ -54,7 +49,7 @@ export function planView(app, viewerId, row) {
 
 /** Throws the same 404 for a plan that is hidden as for none. */
 export async function requirePlan(db, viewerId, id) {
-  const row = await planRows(db, viewerId).where('id', '=', id).where(shownTo(viewerId)).executeTakeFirst();
+  const row = await planRows(db, viewerId).where('id', '=', id).executeTakeFirst();
   if (!row) throw notFound('plan');
   return row;
 }

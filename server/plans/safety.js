@@ -3,7 +3,7 @@ import { isFirstToBlock } from './firstToBlock.js';
 import { callOff } from './hosting.js';
 import { overBefore } from './list.js';
 import { freeSeats } from './seats.js';
-import { planIdsOf, shownTo } from './visibility.js';
+import { planIdsOf, plansShownTo } from './visibility.js';
 import { afterCommit } from '../platform/database/transaction.js';
 
 const hostedBy = (db, hostId) => db.selectFrom('plans').select('id').where('hostId', '=', hostId);
@@ -26,12 +26,11 @@ export function guardPlans(app) {
   const notOver = (plans) => plans.where('startsAt', '>', overBefore(app.clock.now()));
 
   function sharedPlans(db, viewerId, otherId) {
-    return notOver(db.selectFrom('plans as plan'))
+    return notOver(plansShownTo(db, viewerId))
       .select('title')
       .where('cancelled', '=', false)
       .where('id', 'in', planIdsOf(db, viewerId))
       .where('id', 'in', planIdsOf(db, otherId))
-      .where(shownTo(viewerId))
       .execute();
   }
   async function unseat(tx, guestId, planIds) {

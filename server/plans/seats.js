@@ -2,7 +2,7 @@ import { PHRASES } from '@tonight/rules/phrases';
 import { joinObstacle } from '@tonight/rules/plans';
 
 import { announcePlan } from './announce.js';
-import { planRows, planView, readPlan, requirePlan } from './planView.js';
+import { planView, readPlan, requirePlan } from './planView.js';
 import { assertInGoodStanding } from '../accounts/access.js';
 import { inTransaction, lockMembers } from '../platform/database/transaction.js';
 import { Refusal } from '../platform/refusal.js';
@@ -58,10 +58,10 @@ export function joinPlan(app, userId, planId) {
 }
 
 export function leavePlan(app, userId, planId) {
-  return withPlan(app, userId, planId, async (tx, plan) => {
+  return withPlan(app, userId, planId, async (tx, plan, row) => {
     if (plan.role === 'host') throw new Refusal(409, 'hosting', "You're the host, so cancel the plan instead.");
     await freeSeats(app, tx, userId, [planId]);
-    // Leaving can itself hide the plan, if someone in it is in a block with the member.
-    return planView(app, userId, await planRows(tx, userId).where('id', '=', planId).executeTakeFirstOrThrow());
+    // Not read again, since leaving hides the plan if someone in it is in a block with the member.
+    return planView(app, userId, { ...row, seats: row.seats.filter((person) => person?.id !== userId) });
   });
 }

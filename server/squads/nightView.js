@@ -13,6 +13,7 @@ export const nightReply = z.strictObject({
   title: z.string(),
   person: personReply.nullable(),
   chatId: z.string().nullable(),
+  mayBringSquad: z.boolean(),
 });
 
 const nights = (db) =>
@@ -56,10 +57,11 @@ export function nightsOpen(db, viewerId) {
     .select('opened.title');
 }
 
-export function nightView(app, state, { id, chatId, title, squadName, invitedName, personId, name, photoKeys }) {
+export function nightView(app, state, night) {
+  const { id, chatId, title, squadName, invitedName, toSquadId, personId, name, photoKeys } = night;
   const person = personId ? personView(app, { id: personId, name, photoKeys }) : null;
   const pending = state === 'sent' ? `${squadName} + ${invitedName ?? person.firstName}` : squadName;
-  return { id, state, title: title ?? pending, person, chatId };
+  return { id, state, title: title ?? pending, person, chatId, mayBringSquad: state === 'received' && !toSquadId };
 }
 
 export async function listNights(app, viewerId) {
