@@ -15,11 +15,11 @@ const ZOD_TRANSLATIONS = /[\\/]zod[\\/]v4[\\/]locales[\\/]index\.c?js$/;
 
 config.resolver.resolveRequest = (context, name, platform) => {
   const resolve = (target) => context.resolveRequest(context, target, platform);
-  // The web app's routes come in two parts; src/routes/webRoutes.js says why.
-  if (platform === 'web' && name === 'expo-router/_ctx')
-    return resolve(path.join(__dirname, 'src/routes/webRoutes.js'));
-  if (context.dependency?.data.asyncType === 'async' && name.startsWith(ROUTES)) {
-    return resolve(path.join(__dirname, 'src/routes/laterRoutes.js'));
+  // The built web app's routes come in two parts; src/routes/webRoutes.js says why.
+  if (platform === 'web' && !context.dev) {
+    const isLazyRoute = context.dependency?.data.asyncType === 'async' && name.startsWith(ROUTES);
+    if (isLazyRoute) return resolve(path.join(__dirname, 'src/routes/laterRoutes.js'));
+    if (name === 'expo-router/_ctx') return resolve(path.join(__dirname, 'src/routes/webRoutes.js'));
   }
   // Our schemas carry their own sentences, and zod's other languages are a third of its size.
   const found = resolve(name);

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -12,6 +12,8 @@ import { useTheme } from '@/hooks/useTheme';
 import { cityQualifier } from '@/src/utils/cities';
 
 const MOST_SUGGESTIONS = 5;
+// On a narrower screen, or with larger text, the region would squeeze the name out of the field.
+const ROOM_FOR_REGION = 350;
 
 function Suggestions({ search: { cities, error, settled, retry }, knownOnly, onPick }) {
   const { colors } = useTheme();
@@ -64,12 +66,16 @@ export function CitySearch({ label = 'City', value, onChange, near, districts, k
     onChange(city);
   }
 
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / fontScale >= ROOM_FOR_REGION;
+  const qualifier = value?.country ? cityQualifier(value) : null;
   const trailing = busy ? (
     <ActivityIndicator aria-label="Finding your city" color={colors.accent} />
   ) : (
-    Boolean(value?.country) && (
+    roomy &&
+    qualifier && (
       <Text variant="small" style={styles.qualifier}>
-        {cityQualifier(value)}
+        {qualifier}
       </Text>
     )
   );
@@ -90,6 +96,7 @@ export function CitySearch({ label = 'City', value, onChange, near, districts, k
         onSubmitEditing={() => knownOnly && typed && search.settled && search.cities[0] && pick(search.cities[0])}
         trailing={trailing}
         {...field}
+        hint={[!roomy && qualifier, field.hint].filter(Boolean).join('. ')}
       />
       {Boolean(typed) && <Suggestions search={search} knownOnly={knownOnly} onPick={pick} />}
     </View>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { NightRadar } from './NightRadar';
 import { ProviderButtons } from './ProviderButtons';
@@ -13,7 +13,12 @@ import { Waves } from '../onboarding/Waves';
 import { useConfig } from '@/hooks/useConfig';
 import { useEmailSignIn } from '@/hooks/useEmailSignIn';
 
+// On a shorter screen the picture would push the button out of sight.
+const ROOM_FOR_PICTURE = 660;
+
 export function WelcomeScreen() {
+  // The height at opening, so that the keyboard doesn't make the page jump.
+  const [roomy] = useState(useWindowDimensions().height >= ROOM_FOR_PICTURE);
   const { demo } = useConfig();
   const { send } = useEmailSignIn();
   const [email, setEmail] = useState('');
@@ -23,8 +28,8 @@ export function WelcomeScreen() {
   return (
     <Screen backdrop={<Waves />} contentStyle={styles.page}>
       <NeonCard style={styles.hero}>
-        <NightRadar />
-        <Text variant="eyebrow" color="nightLive" style={styles.name}>
+        {roomy && <NightRadar />}
+        <Text variant="eyebrow" color="nightLive" style={roomy && styles.name}>
           Tonight
         </Text>
         <Text heading variant="poster" color="white">
