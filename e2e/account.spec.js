@@ -1,7 +1,10 @@
 import { LEGAL_PAGES } from '@tonight/rules/legalPages';
 
+import { matchedPair } from './support/chat.js';
 import { checkScreen, expect, test } from './support/index.js';
 import { button, signInByEmail } from './support/signUp.js';
+import { textMessage } from '../server/test/support/chat.js';
+import { makeClip } from '../server/test/support/clips.js';
 
 test.use({ serverOptions: { env: { CONTACT_EMAIL: "o'neil@example.com" } } });
 
@@ -71,6 +74,23 @@ test('a moderator with no profile works through the queue, where reported text s
 
   const outsider = await open(cat, { path: '/moderation' });
   await expect(outsider.getByRole('tab', { name: 'Tonight' })).toBeVisible();
+});
+
+test('a moderator watches a reported video, and removes it', async ({ server, open }) => {
+  const { ana, bea, chatId } = await matchedPair(server);
+  const { videoKey } = (await bea.upload('/media/video', await makeClip(3, { extension: 'webm' }))).body;
+  const { message } = await bea.socket.emitWithAck('message:send', { ...textMessage(chatId), type: 'video', videoKey });
+  await ana.ok.post('/reports', { targetType: 'message', targetId: message.id, reason: 'sexual_content' });
+
+  const page = await open(await server.member({ email: 'moderator@example.com', step: 'age' }), {
+    path: '/moderation',
+  });
+  await button(page, 'Play video, 3 s').click();
+  await expect.poll(() => page.locator('video').evaluate((video) => video.currentTime)).toBeGreaterThan(0);
+  await button(page, 'Remove').click();
+  await button(page, 'Yes, remove').click();
+  await expect(page.getByText('No open reports')).toBeVisible();
+  expect(await bea.reads(chatId)).toEqual([]);
 });
 
 test("the legal pages open without an account and give the operator's contact", async ({ open }) => {

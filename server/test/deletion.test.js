@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { HOUR_MS } from '@tonight/rules/durations';
 import { sql } from 'kysely';
 
+import { matchedPair, textMessage } from './support/chat.js';
 import { eventually } from './support/client.js';
+import { makeClip } from './support/clips.js';
 import { matchUp } from './support/members.js';
 import { freshPlace } from './support/places.js';
 import { serverForFile } from './support/server.js';
@@ -15,7 +18,8 @@ const report = (reporter, { id }, note) =>
   reporter.ok.post('/reports', { targetType: 'profile', targetId: id, reason: 'spam', note });
 
 async function runErasure() {
-  for (const job of ['erase deleted accounts', 'erase unused photos']) await server.app().jobs.run(job);
+  for (const job of ['erase deleted accounts', 'erase unused photos', 'erase unused videos'])
+    await server.app().jobs.run(job);
 }
 
 /** The tables in which any of these texts still stands. The feed's change log holds bare ids, for minutes. */
@@ -110,4 +114,24 @@ test('an account can be deleted halfway through sign-up', async () => {
     await runErasure();
     assert.deepEqual(await tablesHolding(newcomer.id, newcomer.email), []);
   }
+});
+
+test("a member's messages, videos, plans and squads go too", async () => {
+  const { ana, bea, chatId, at } = await matchedPair(server);
+  const { videoKey } = (await ana.upload('/media/video', await makeClip(1))).body;
+  await ana.socket.emitWithAck('message:send', { ...textMessage(chatId), type: 'video', videoKey });
+  await ana.say(chatId, 'Theremin');
+  const startsAt = new Date(server.clock.now().getTime() + HOUR_MS);
+  const draft = { title: 'Dulcimer', category: 'music', placeName: 'Bar', ...at, startsAt, capacity: 2 };
+  await bea.ok.post(`/plans/${(await ana.ok.post('/plans', draft)).id}/join`);
+  const squad = await ana.ok.post('/squads', { name: 'Friday' });
+  await bea.ok.post('/squads/join', { inviteCode: squad.inviteCode });
+  await ana.say(squad.chatId, 'Sackbut');
+
+  await ana.ok.delete('/me');
+  assert.deepEqual(await bea.chatIds(), [squad.chatId]);
+  assert.deepEqual(await bea.reads(squad.chatId), []);
+  await runErasure();
+  assert.deepEqual(await tablesHolding(ana.id, videoKey, 'Theremin', 'Dulcimer', 'Sackbut'), []);
+  assert.equal(await server.app().media.sizeOf(videoKey), null);
 });
