@@ -31,6 +31,8 @@ module.exports = {
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: NIGHT }],
+    // Drafts run on the processor, in under a gigabyte.
+    ['llama.rn', { enableEntitlements: false, enableOpenCLAndHexagon: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-location',

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-import { api } from '@/src/api/client';
+import { PERSON_KEY } from './usePerson';
+import { fetchPerson } from '@/src/api/tonight';
 import { LocalAI } from '@/src/services/localAI';
 import { starterFor } from '@/src/services/localAI/draftText';
 
@@ -16,8 +17,8 @@ export function useDraft({ personId, lastIncomingText, onText }) {
 
   // Read when the chat opens, so that Draft needn't wait for it. Offline and without it, a draft is only less personal.
   const person = useQuery({
-    queryKey: ['person', personId],
-    queryFn: () => api.get(`/people/${personId}`),
+    queryKey: [...PERSON_KEY, personId],
+    queryFn: () => fetchPerson(personId),
     enabled: Boolean(personId),
   });
   const readProfile = async () => (person.isLoading ? await person.refetch({ cancelRefetch: false }) : person).data;

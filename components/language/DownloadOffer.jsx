@@ -32,19 +32,19 @@ export function DownloadOffer({ offer, reason, onDone }) {
     return <Progress label={label} share={active.share} onCancel={active.cancel} />;
   }
   return (
-    <View style={styles.offer}>
-      <Text variant="small">{reason}</Text>
+    <>
+      <View style={styles.offer}>
+        <Text variant="small" style={styles.reason}>
+          {reason}
+        </Text>
+        <Button small label={`Download (${size})`} onPress={start} />
+      </View>
       <ErrorText>{error?.code !== 'cancelled' && error?.message}</ErrorText>
-      <Button
-        small
-        label={`Download (${size})`}
-        icon="download-outline"
-        variant="outlined"
-        onPress={start}
-        style={styles.button}
-      />
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ offer: { gap: 8 }, button: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({
+  offer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  reason: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+});

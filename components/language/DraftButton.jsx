@@ -13,7 +13,7 @@ const LABELS = {
   starter: 'A starter, not written by the model. Edit it before you send.',
   written: 'Drafted on this device. Edit it before you send.',
 };
-const REASON = 'For drafts written from their profile, download the model once. Wi-Fi is best.';
+const REASON = 'The model writes more personal drafts. Wi-Fi is best.';
 
 /** A row for above the composer. It only ever hands text to `onDraft`: sending is the member's own act. */
 export function DraftButton({ personId, lastIncomingText, currentText = '', onDraft }) {

@@ -47,8 +47,8 @@ export function draftPrompt({ firstName, bio, intents } = {}, lastIncomingText) 
 
 /** What of the model's output may reach the composer. It can be empty. */
 export function cleanDraft(output) {
-  const text = withoutContacts(output.replace(/<\|[^>]*>/g, ''));
-  return capped(text.replace(/^["“](.*)["”]$/, '$1')).trim();
+  const text = output.replace(/<\|[^>]*>/g, '').trim();
+  return capped(withoutContacts(text.replace(/^["“]([^"“”]*)["”]$/, '$1'))).trim();
 }
 
 const QUESTIONS = {

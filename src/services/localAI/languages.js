@@ -4,16 +4,21 @@ import { PIVOT_LANGUAGE } from '@tonight/rules/models';
 
 const READING_KEY = 'tonight.readingLanguage';
 const ENOUGH_ALONE = 40;
+const CLOSE_SCORE = 0.85;
 
 /**
  * Gives `{ language, sure }`; `language` is '' for a text with no clue. A short message says little, so the sender's
- * previous ones are read with it. A long one speaks for itself, as people switch languages.
+ * previous ones are read with it. People switch languages, so one that is long, or plainly in
+ * another language, speaks for itself.
  */
 export async function detectLanguage(text, context = []) {
   const { eld } = await import('eld/extrasmall');
   const alone = eld.detect(text);
   if (!alone.language && text.toLowerCase() === text.toUpperCase()) return { language: '', sure: false };
-  const guess = text.length >= ENOUGH_ALONE && alone.isReliable() ? alone : eld.detect([text, ...context].join('\n'));
+  const together = eld.detect([text, ...context].join('\n'));
+  const scores = alone.getScores();
+  const switched = (scores[together.language] ?? 0) < CLOSE_SCORE * scores[alone.language];
+  const guess = alone.isReliable() && (switched || text.length >= ENOUGH_ALONE) ? alone : together;
   return { language: guess.language, sure: guess.isReliable() };
 }
 
