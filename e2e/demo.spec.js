@@ -1,0 +1,49 @@
+import { LISBON, expect, snap, test } from './support/index.js';
+import { addPhotos, button, enterBirthDate } from './support/signUp.js';
+import { nightSwitch, radiusSlider } from './support/tonight.js';
+import { buildDemo } from '../server/demo/build.js';
+import { plainPhoto } from '../server/test/support/members.js';
+
+test.use({ serverOptions: { build: buildDemo } });
+
+test('in the demo, one person gets from Welcome to a match 50 km wide', async ({ open }) => {
+  const page = await open(null, { at: LISBON });
+  await page.getByRole('textbox', { name: 'Email' }).fill('visitor@example.com');
+  await button(page, 'Send me a code').click();
+  const [code] = (await page.getByText(/Your code is/).innerText()).match(/\d{6}/);
+  await page.getByLabel('6-digit code').fill(code);
+  await button(page, 'Sign in').click();
+  await enterBirthDate(page, '1995-03-04');
+  await button(page, "Yes, I'm 31").click();
+  await page.getByLabel('Name', { exact: true }).fill('Sample');
+  await page.getByRole('radio', { name: 'Woman' }).click();
+  await button(page, 'Continue').click();
+  await addPhotos(page, [await plainPhoto()]);
+  await expect(button(page, 'Photo 1')).toBeVisible();
+  await button(page, 'Continue').click();
+  await expect(page.getByLabel('City', { exact: true })).toHaveValue('Lisbon');
+  await page.getByRole('checkbox', { name: 'Both' }).click();
+  await snap(page, 'demo-city');
+  await button(page, 'Finish').click();
+
+  await expect(nightSwitch(page)).toBeVisible();
+  await snap(page, 'demo-off');
+  await nightSwitch(page).click();
+  await page.getByRole('button', { name: 'Try Platinum Black 50 km' }).click();
+  await expect(page.getByText('50 km · Platinum Black')).toBeVisible();
+  await radiusSlider(page).press('End');
+  await expect(page.getByText('Within 50 km')).toBeVisible();
+  await expect(page.getByText(/^\d{3} people out$/)).toBeVisible();
+  await expect(page.getByText('Pinged you').first()).toBeVisible();
+  await radiusSlider(page).blur();
+  await snap(page, 'demo-on');
+
+  await page
+    .getByRole('button', { name: /^\S+, \d\d, 0\.5/ })
+    .first()
+    .click();
+  await snap(page, 'demo-profile');
+  await page.getByRole('button', { name: /^Ping/ }).click();
+  await expect(page.getByRole('dialog').getByText(/match/i).first()).toBeVisible();
+  await snap(page, 'demo-match');
+});
