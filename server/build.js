@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import { mkdir, readdir } from 'node:fs/promises';
-import { join } from 'node:path';
 
 import multipart from '@fastify/multipart';
 
@@ -13,17 +12,20 @@ import { createHttp } from './platform/http.js';
 import { createJobs } from './platform/jobs.js';
 import { createLifecycle } from './platform/lifecycle.js';
 import { createMail } from './platform/mail.js';
-import { createDiskStore } from './platform/media/diskStore.js';
 import { createMediaLinks } from './platform/media/links.js';
+import { openMediaStore } from './platform/media/openStore.js';
+import { describeRoutes } from './platform/openApi.js';
 import { registerRateLimits } from './platform/rateLimits.js';
 import { openSecrets } from './platform/secrets.js';
+import { productionWarnings } from './platform/settings.js';
 import { createSockets } from './platform/sockets.js';
 
 /** The whole server, not yet listening. Each feature's `routes.js` is a plugin that finds these parts on `app`. */
 export async function buildServer(settings, { clock = systemClock, checkReplies = false, logStream } = {}) {
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
   const app = createHttp({ ...settings, logStream, checkReplies });
-  const database = await openDatabase(settings, app.log);
+  for (const warning of productionWarnings(settings)) app.log.warn(warning);
+  const database = await openDatabase(settings, app.log, { timed: true });
   app.addHook('onClose', database.close);
 
   app.decorate('settings', { ...settings, checkReplies });
@@ -32,7 +34,7 @@ export async function buildServer(settings, { clock = systemClock, checkReplies 
   app.decorate('db', database.db);
   app.decorate('secrets', await openSecrets(settings));
   app.decorate('mail', createMail(settings));
-  app.decorate('media', { ...createDiskStore(join(settings.dataDir, 'media')), ...createMediaLinks(app) });
+  app.decorate('media', { ...(await openMediaStore(settings)), ...createMediaLinks(app) });
   app.decorate('jobs', createJobs(app));
   app.decorate('lifecycle', createLifecycle());
   app.decorate(
@@ -46,8 +48,9 @@ export async function buildServer(settings, { clock = systemClock, checkReplies 
   app.decorate('acquaintances', []);
 
   scheduleUpkeep(app);
-  await registerRateLimits(app);
+  registerRateLimits(app);
   guardRoutes(app);
+  await describeRoutes(app);
   await app.register(multipart);
   for (const folder of await readdir(import.meta.dirname)) {
     const routes = new URL(`${folder}/routes.js`, import.meta.url);

@@ -21,8 +21,9 @@ export async function serve(build) {
       const problem = LISTEN_PROBLEMS[error.code];
       throw problem ? new StartupProblem(`${host}:${port} ${problem}.`) : error;
     });
-    closeWithGrace({ delay: SHUTDOWN_MS, logger: app.log }, async ({ err }) => {
+    closeWithGrace({ delay: SHUTDOWN_MS, logger: app.log }, async ({ err, signal }) => {
       if (err) app.log.fatal({ err }, 'Stopping after an unexpected error');
+      else app.log.info({ signal }, 'Stopping');
       await app.close();
     });
     console.log(`Tonight is running at ${address}/app/`);

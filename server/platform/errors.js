@@ -14,7 +14,7 @@ export function refusalOfIssue(message, path) {
 }
 
 /** Turns any error into a refusal, and logs those that are our fault. */
-export function toRefusal(error, log) {
+export function toRefusal(error, log, context) {
   if (error instanceof Refusal) return error;
   if (error.validation) {
     const [{ message, instancePath }] = error.validation;
@@ -25,12 +25,12 @@ export function toRefusal(error, log) {
     const code = error.statusCode === 404 ? 'not_found' : 'invalid';
     return new Refusal(error.statusCode, code, FRAMEWORK_SENTENCES[error.statusCode] ?? "That request can't be read.");
   }
-  log.error({ err: error }, 'A request failed');
+  log.error({ err: error, ...context }, 'A request failed');
   return new Refusal(503, 'unavailable', 'Something went wrong on our side. Try again in a moment.');
 }
 
 export function sendRefusal(error, request, reply) {
-  const { status, body } = toRefusal(error, request.log);
+  const { status, body } = toRefusal(error, request.log, { req: request });
   reply.code(status).type('application/json').send(body);
 }
 

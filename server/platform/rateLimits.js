@@ -1,15 +1,10 @@
-import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS } from '@tonight/rules/durations';
 import { sql } from 'kysely';
 
-import { Refusal } from './refusal.js';
+import { networkOf } from './network.js';
+import { tooFast } from './refusal.js';
 
-const REQUESTS_A_MINUTE = 1200;
-
-const tooFast = (message = "You're going too fast. Wait a minute, then try again.") =>
-  new Refusal(429, 'too_fast', message);
-
-export async function registerRateLimits(app) {
+export function registerRateLimits(app) {
   const enforced = app.settings.rateLimits === 'on';
 
   /** Counts one use by `subject` in the database, so the limit holds across processes. Not for use in a transaction. */
@@ -18,7 +13,7 @@ export async function registerRateLimits(app) {
     const now = app.clock.now();
     const { rows } = await sql`
       insert into rate_counters as counter (key, count, resets_at)
-      values (${app.secrets.hash('rate', `${name} ${subject}`)}, 1, ${new Date(now.getTime() + windowMs)})
+      values (${app.secrets.hash('rate', `${name} ${networkOf(subject)}`)}, 1, ${new Date(now.getTime() + windowMs)})
       on conflict (key) do update set
         count = case when counter.resets_at <= ${now} then 1 else least(counter.count, ${max}) + 1 end,
         resets_at = case when counter.resets_at <= ${now} then excluded.resets_at else counter.resets_at end
@@ -29,14 +24,4 @@ export async function registerRateLimits(app) {
   app.jobs.every(10 * MINUTE_MS, 'forget rate counters', () =>
     app.db.deleteFrom('rateCounters').where('resetsAt', '<=', app.clock.now()).execute(),
   );
-
-  if (!enforced) return;
-  await app.register(rateLimit, {
-    max: REQUESTS_A_MINUTE,
-    timeWindow: MINUTE_MS,
-    cache: 50_000,
-    // By token, because a bar full of people shares one address.
-    keyGenerator: (request) => request.headers.authorization?.slice(0, 64) ?? request.ip,
-    errorResponseBuilder: () => tooFast(),
-  });
 }

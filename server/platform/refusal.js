@@ -11,3 +11,6 @@ export const invalid = (message, field) => new Refusal(400, 'invalid', message, 
 
 /** Whatever a member may not see gets the same answer as what doesn't exist. */
 export const notFound = (what) => new Refusal(404, 'not_found', `This ${what} isn't available.`);
+
+export const tooFast = (message = "You're going too fast. Wait a minute, then try again.") =>
+  new Refusal(429, 'too_fast', message);

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 
 import { serveMedia } from './media/serve.js';
+import { serveMetrics } from './serveMetrics.js';
 import { serveWebApp } from './webApp.js';
 
 const OPEN = { access: 'open', rateLimit: false };
@@ -34,6 +35,7 @@ export default async function platformRoutes(app) {
     contactEmail: contactEmail ?? null,
   }));
 
+  await app.register(serveMetrics);
   await app.register(serveMedia);
   await app.register(serveWebApp);
 }

@@ -1,9 +1,13 @@
 import { createHmac, hkdfSync, randomBytes, timingSafeEqual } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { link, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+export const secretFile = (dataDir) => join(dataDir, 'secret');
+
 async function generatedSecret(dataDir) {
-  const file = join(dataDir, 'secret');
+  const file = secretFile(dataDir);
+  if (existsSync(file)) return readFile(file, 'utf8');
   const draft = `${file}.${randomBytes(6).toString('hex')}`;
   await writeFile(draft, randomBytes(32).toString('hex'), { mode: 0o600, flush: true });
   // Linking never replaces, so processes that start together end up with the same secret.

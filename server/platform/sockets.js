@@ -1,25 +1,19 @@
 import { DAY_MS, SECOND_MS } from '@tonight/rules/durations';
 import { Server } from 'socket.io';
 
+import { Allowance } from './allowance.js';
 import { refusalOfIssue, toRefusal } from './errors.js';
-import { Refusal } from './refusal.js';
+import { addressReader } from './network.js';
+import { Refusal, tooFast } from './refusal.js';
 import { relayBetweenProcesses } from './socketRelay.js';
 
 const PAYLOAD_BYTES = 64_000;
-const EVENTS_A_WINDOW = 300;
+export const SOCKETS_A_MEMBER = 20;
+export const EVENTS_A_WINDOW = 300;
 const EVENT_WINDOW_MS = 10 * SECOND_MS;
 
 const memberRoom = (id) => `member:${id}`;
 const sessionRoom = (tokenHash) => `session:${tokenHash}`;
-
-function eventBudget() {
-  let used = 0;
-  let refillAt = 0;
-  return () => {
-    if (performance.now() >= refillAt) [used, refillAt] = [0, performance.now() + EVENT_WINDOW_MS];
-    if (++used > EVENTS_A_WINDOW) throw new Refusal(429, 'too_fast', "You're going too fast. Wait a moment.");
-  };
-}
 
 /** Socket.IO for members. `authenticate(token)` gives the member, or throws a refusal. */
 export function createSockets(app, authenticate) {
@@ -32,8 +26,26 @@ export function createSockets(app, authenticate) {
   if (app.database.shared) relayBetweenProcesses(app, io);
   const events = new Map();
 
+  const { throttle } = app;
+  const addressOf = addressReader(app.settings.trustProxy);
+
+  async function admit({ handshake, request }) {
+    const { token } = handshake.auth;
+    const authorization = typeof token === 'string' ? `Bearer ${token}` : undefined;
+    throttle?.admit(authorization, { ip: addressOf(request) });
+    const member = await authenticate(token);
+    throttle?.proved(authorization);
+    return member;
+  }
+
+  // The oldest goes, since it is most often one that a phone has already lost.
+  function makeRoomFor(memberId) {
+    const open = io.sockets.adapter.rooms.get(memberRoom(memberId));
+    if (open?.size >= SOCKETS_A_MEMBER) io.sockets.sockets.get(open.values().next().value).disconnect(true);
+  }
+
   io.use((socket, next) =>
-    authenticate(socket.handshake.auth.token).then(
+    admit(socket).then(
       (member) => {
         socket.data = { memberId: member.id, tokenHash: member.tokenHash, sessionEndsAt: member.sessionEndsAt };
         next();
@@ -47,17 +59,18 @@ export function createSockets(app, authenticate) {
 
   io.on('connection', (socket) => {
     const { memberId, tokenHash, sessionEndsAt } = socket.data;
+    if (throttle) makeRoomFor(memberId);
     socket.join([memberRoom(memberId), sessionRoom(tokenHash)]);
     // The app reconnects by itself, and its token is then checked again.
     const recheck = setTimeout(() => socket.conn.close(), Math.min(DAY_MS, sessionEndsAt - app.clock.now()));
     socket.on('disconnect', () => clearTimeout(recheck));
 
-    const spend = app.settings.rateLimits === 'on' ? eventBudget() : () => {};
+    const allowance = new Allowance(EVENTS_A_WINDOW, EVENT_WINDOW_MS);
     let turn = Promise.resolve();
     socket.onAny(async (name, ...rest) => {
       const acknowledge = typeof rest.at(-1) === 'function' ? rest.pop() : () => {};
       try {
-        spend();
+        if (throttle && !allowance.take()) throw tooFast("You're going too fast. Wait a moment.");
         const event = events.get(name);
         if (!event) throw new Refusal(404, 'not_found', 'There is no such event.');
         const { data, error } = event.schema.safeParse(rest[0]);
@@ -67,7 +80,7 @@ export function createSockets(app, authenticate) {
         turn = handled.catch(() => {});
         acknowledge((await handled) ?? {});
       } catch (error) {
-        acknowledge({ error: toRefusal(error, app.log).body });
+        acknowledge({ error: toRefusal(error, app.log, { event: name }).body });
       }
     });
   });
@@ -80,6 +93,8 @@ export function createSockets(app, authenticate) {
 
   return {
     io,
+    /** By name, `{ schema, handler }`. */
+    events,
     /** The handler gets the checked payload and the socket. What it returns or throws is the acknowledgement. */
     on: (name, schema, handler) => void events.set(name, { schema, handler }),
     /** Reaches the members' sockets on every process. */

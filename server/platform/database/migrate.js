@@ -6,7 +6,10 @@ const FOLDER = new URL('../../migrations/', import.meta.url);
 
 async function getMigrations() {
   const files = (await readdir(FOLDER)).filter((file) => file.endsWith('.sql'));
-  const run = (file) => async (db) => sql.raw(await readFile(new URL(file, FOLDER), 'utf8')).execute(db);
+  const run = (file) => async (db) => {
+    await sql`set local statement_timeout = 0`.execute(db);
+    await sql.raw(await readFile(new URL(file, FOLDER), 'utf8')).execute(db);
+  };
   return Object.fromEntries(files.map((file) => [file, { up: run(file) }]));
 }
 

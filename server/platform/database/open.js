@@ -7,6 +7,8 @@ import { migrate } from './migrate.js';
 
 const POOL_SIZE = 10;
 const WAIT_MS = 10_000;
+// Kept by PostgreSQL itself: a time-out in the driver could hand on a connection with its transaction still open.
+const TIME_LIMITS = { statement_timeout: 30_000, idle_in_transaction_session_timeout: 60_000 };
 
 const types = new pg.TypeOverrides();
 // A date is a calendar date, not an instant in the server's zone.
@@ -15,10 +17,10 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 
 /**
  * Opens and migrates PostgreSQL, or the embedded database. That one has a single connection, so inside a
- * transaction use only its handle.
+ * transaction use only its handle. `timed` limits how long a statement may take on PostgreSQL.
  */
-export async function openDatabase({ databaseUrl, dataDir }, log) {
-  const embedded = databaseUrl ? null : await startEmbedded(dataDir);
+export async function openDatabase({ databaseUrl, dataDir }, log, { timed = false } = {}) {
+  const embedded = databaseUrl ? null : await startEmbedded(dataDir, log);
   const pools = [];
 
   function newPool(options) {
@@ -39,7 +41,7 @@ export async function openDatabase({ databaseUrl, dataDir }, log) {
     await embedded?.stop();
   }
 
-  const pool = newPool({ max: POOL_SIZE });
+  const pool = newPool({ max: POOL_SIZE, ...(timed && TIME_LIMITS) });
   const db = new Kysely({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
@@ -54,6 +56,7 @@ export async function openDatabase({ databaseUrl, dataDir }, log) {
   return {
     db,
     shared: !embedded,
+    waiting: () => pool.waitingCount,
     /** Connections that don't queue behind the others, where the database has more than one. */
     separatePool: (max) => (embedded ? pool : newPool({ max, query_timeout: WAIT_MS, idleTimeoutMillis: 0 })),
     close,

@@ -1,5 +1,5 @@
-import { createReadStream } from 'node:fs';
-import { mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { createReadStream, existsSync } from 'node:fs';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 /** Media files under `folder`. A name is a random key and an extension. */
@@ -7,7 +7,7 @@ export function createDiskStore(folder) {
   const pathOf = (name) => join(folder, name.slice(0, 2), name);
 
   return {
-    /** `content` is a buffer or a stream. The file is whole and on disk once this returns. */
+    /** `content` is a buffer or a file's stream. The file is whole and on disk once this returns. */
     async put(name, content) {
       const path = pathOf(name);
       await mkdir(dirname(path), { recursive: true });
@@ -35,5 +35,13 @@ export function createDiskStore(folder) {
     read: async (name, range) => createReadStream(pathOf(name), range),
 
     remove: (name) => rm(pathOf(name), { force: true }),
+
+    async *names() {
+      if (!existsSync(folder)) return;
+      for (const shelf of await readdir(folder, { withFileTypes: true })) {
+        if (shelf.isDirectory())
+          yield* (await readdir(join(folder, shelf.name))).filter((name) => !name.endsWith('.part'));
+      }
+    },
   };
 }

@@ -15,7 +15,7 @@ import { textMessage } from './chat.js';
 export const ROUTES = {
   ...Object.fromEntries(
     [
-      ...['/', '/app', '/app/*', '/health', '/config', '/media/:name', '/auth/provider/return'].map(
+      ...['/', '/app', '/app/*', '/health', '/config', '/openapi.json', '/media/:name', '/auth/provider/return'].map(
         (path) => `GET ${path}`,
       ),
       ...['terms', 'privacy', 'child-safety', 'delete-account', 'credits'].map((page) => `GET /legal/${page}`),
@@ -87,6 +87,7 @@ export const ROUTES = {
   'POST /moderation/reports/:id': { kind: 'moderator', id: 'person', body: () => ({ action: 'dismiss' }) },
   'GET /moderation/suspensions': { kind: 'moderator' },
   'DELETE /moderation/suspensions/:id': { kind: 'moderator', id: 'person' },
+  'GET /operator/metrics': { kind: 'operator' },
   'POST /operator/entitlements': { kind: 'operator' },
 };
 
