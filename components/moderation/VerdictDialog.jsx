@@ -2,7 +2,7 @@ import { ConfirmDialog } from '../ConfirmDialog';
 import { useVerdicts } from '@/hooks/useModeration';
 
 const REMOVALS = {
-  profile: 'They go back to profile setup, without the reported photos.',
+  profile: 'They go back to profile setup, without the reported photos, and their plans are taken down.',
   message: 'It is deleted for everyone in the chat.',
   plan: 'It is cancelled and taken down for everyone.',
 };

@@ -17,7 +17,7 @@ function removedSince(tx, userId, instant) {
     .executeTakeFirst();
 }
 
-/** Sends the member back to profile setup, without the photos that were reported. */
+/** Sends the member back to profile setup, without the photos that were reported or the plans that they host. */
 export async function removeProfile(app, tx, { targetId: userId, evidence, reportedAt }) {
   await tx
     .updateTable('photos')
@@ -26,6 +26,10 @@ export async function removeProfile(app, tx, { targetId: userId, evidence, repor
     .execute();
   if (await removedSince(tx, userId, reportedAt)) return;
 
+  // A plan can't be shown without its host.
+  for (const { id } of await tx.selectFrom('plans').select('id').where('hostId', '=', userId).execute()) {
+    await app.lifecycle.announce('contentRemoved', tx, { targetType: 'plan', targetId: id });
+  }
   await tx.deleteFrom('profiles').where('userId', '=', userId).execute();
   await keepOnlyPhotos(tx, userId, [], app.clock.now());
   await withdraw(app, tx, userId);

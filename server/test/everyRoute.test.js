@@ -17,7 +17,7 @@ subscribe('fastify.initialization', ({ fastify }) =>
 const server = serverForFile({ env: { BILLING: 'local' } });
 
 const OPEN =
-  /^(GET \/(app.*|health|config|legal\/.*|media\/:name|models.*|auth\/provider\/return)?|POST \/auth\/(code|signin|provider))$/;
+  /^(GET \/(app.*|health|config|openapi\.json|legal\/.*|media\/:name|models.*|auth\/provider\/return)?|POST \/auth\/(code|signin|provider))$/;
 const OPEN_TO_SUSPENDED = ['POST /auth/signout', 'DELETE /me'];
 const guarded = () => routes.filter((route) => !OPEN.test(route) && !/^(HEAD|OPTIONS)/.test(route));
 
@@ -118,4 +118,17 @@ test('a deleted member gets 401 everywhere, and is in no list', async () => {
   await eventually(() => ana.socket.disconnected);
   await assert.rejects(ana.connect());
   await assertUnlisted(bea, ana, lists);
+});
+
+test('a member whose profile was removed is in no list, and breaks no screen of those who knew them', async () => {
+  const { ana, bea, lists, callsOnAna } = await sharedEvening();
+  await (await server.member()).ok.post('/reports', { targetType: 'profile', targetId: ana.id, reason: 'spam' });
+  const moderator = await server.member({ email: 'moderator@example.com', step: 'age' });
+  const { reports } = await moderator.ok.get('/moderation/reports');
+  const { id } = reports.find(({ targetId }) => targetId === ana.id);
+  await moderator.ok.post(`/moderation/reports/${id}`, { action: 'remove' });
+
+  await assertUnlisted(bea, ana, lists);
+  const readsFirst = callsOnAna.toSorted(([, a], [, b]) => (b === 'GET') - (a === 'GET'));
+  for (const [route, ...call] of readsFirst) assert.ok((await bea.request(...call)).status < 500, route);
 });
