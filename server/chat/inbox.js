@@ -22,7 +22,12 @@ export const chatReply = z.strictObject({
 const ACTIVE_AT = sql`coalesce(latest.sent_at, chat.joined_at)`;
 
 function chatRows(db, viewerId) {
-  const shown = messagesShownIn(db, { id: sql.ref('chat.id'), viewerId, historyAfter: sql.ref('chat.historyAfter') });
+  const shown = messagesShownIn(db, {
+    id: sql.ref('chat.id'),
+    kind: sql.ref('chat.kind'),
+    viewerId,
+    historyAfter: sql.ref('chat.historyAfter'),
+  });
   const unread = shown
     .clearSelect()
     .select('message.id')

@@ -1,4 +1,4 @@
-import { announceChat, closeChat, currentSeats, tellChatChanged } from './membership.js';
+import { closeChat, currentSeats, tellChatChanged } from './membership.js';
 import { audienceOf, chatsOpenTo } from './visibility.js';
 import { afterCommit } from '../platform/database/transaction.js';
 
@@ -36,7 +36,11 @@ export function guardChats(app) {
     }
   }
   async function refreshChatsOf(tx, { userId }) {
-    for (const { chatId } of await chatIdsOf(tx, userId).execute()) await announceChat(app, tx, chatId);
+    const chats = currentSeats(tx)
+      .select(['chatId', ({ fn }) => fn.agg('array_agg', ['userId']).as('memberIds')])
+      .where('chatId', 'in', chatIdsOf(tx, userId))
+      .groupBy('chatId');
+    for (const { chatId, memberIds } of await chats.execute()) tellChatChanged(app, tx, chatId, memberIds);
   }
   const withdraw = (tx, memberIds, id) => afterCommit(tx, () => app.sockets.tell(memberIds, 'message:removed', { id }));
 

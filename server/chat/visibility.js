@@ -20,22 +20,25 @@ export async function requireChat(db, viewerId, chatId) {
  * The messages that a viewer may see, each with `senderName`. Takes a row of `open_chats`, or `sql.ref`s to one.
  * The sender is looked up message by message, so that a page stops as soon as it is full, however long the chat.
  */
-export function messagesShownIn(db, { id, viewerId, historyAfter }) {
-  const senderName = sql`(
-    select name from listed_members where id = message.sender_id and ${notHidden(viewerId, sql.ref('message.senderId'))}
+export function messagesShownIn(db, { id, kind, viewerId, historyAfter }) {
+  const senderShown = sql`(
+    select true from listed_members where id = message.sender_id and ${notHidden(viewerId, sql.ref('message.senderId'))}
   )`;
-  return db
-    .selectFrom('messages as message')
-    .where('message.chatId', '=', id)
-    .where('message.sentAt', '>', historyAfter)
-    .where(senderName, 'is not', null)
-    .where(
-      sql`not exists (
+  return (
+    db
+      .selectFrom('messages as message')
+      .where('message.chatId', '=', id)
+      .where('message.sentAt', '>', historyAfter)
+      // A match's chat is open only while both may be shown.
+      .where(sql`(${kind} = 'match' or ${senderShown})`)
+      .where(
+        sql`not exists (
         select from reports where reporter_id = ${viewerId} and target_type = 'message' and target_id = message.id
       )`,
-    )
-    .selectAll('message')
-    .select(senderName.as('senderName'));
+      )
+      .selectAll('message')
+      .select(sql`(select name from profiles where user_id = message.sender_id)`.as('senderName'))
+  );
 }
 
 /** The ids of everyone who is to hear of a message, its sender included. */

@@ -30,17 +30,18 @@ create index on messages (chat_id, sent_at) where state = 'sent';
 create index on messages (video_key) where video_key is not null;
 
 -- The chats that each member may open. A match's chat goes when the other person is hidden or no longer listed.
+-- Each `offset 0` keeps a look-up by key from becoming a join, which would read every chat or all of a member's blocks.
 create view open_chats as
-select c.id, seat.user_id as viewer_id, c.kind, c.title, seat.joined_at, seat.history_after, seat.read_until
+select seat.chat_id as id, seat.user_id as viewer_id, c.kind, c.title, seat.joined_at, seat.history_after, seat.read_until
 from chat_members seat
-join chats c on c.id = seat.chat_id
+join lateral (select * from chats where id = seat.chat_id offset 0) c on c.closed_at is null
 join listed_members viewer on viewer.id = seat.user_id
-where seat.left_at is null and c.closed_at is null
+where seat.left_at is null
   and (c.kind <> 'match' or exists (
     select from chat_members other
     join listed_members u on u.id = other.user_id
     where other.chat_id = c.id and other.user_id <> seat.user_id
-      and not exists (select from hidden_pairs h where h.viewer_id = seat.user_id and h.other_id = other.user_id)
+      and not exists (select from hidden_pairs h where h.viewer_id = seat.user_id and h.other_id = other.user_id offset 0)
   ));
 
 -- One chat's rows of that view. Planning the view costs several times as much as running it, and a function keeps its plan.

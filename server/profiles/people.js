@@ -13,7 +13,8 @@ export function personView(app, { id, name, photoKeys }) {
 
 /** A condition that holds unless `other` is hidden from `viewer`. Each is an id, or `sql.ref` to a column. */
 export function notHidden(viewer, other) {
-  return sql`not exists (select from hidden_pairs where viewer_id = ${viewer} and other_id = ${other})`;
+  // `offset 0` keeps this a look-up of one pair. As a join, it reads all of the viewer's blocks again for each row.
+  return sql`not exists (select from hidden_pairs where viewer_id = ${viewer} and other_id = ${other} offset 0)`;
 }
 
 /** Nothing when the member is blocked, reported by the viewer, suspended, deleted or unknown. */
