@@ -6,6 +6,8 @@ import { startEmbedded } from './embedded.js';
 import { migrate } from './migrate.js';
 
 const POOL_SIZE = 10;
+// Our queries are short and their pages cached. PostgreSQL's defaults would compile some, and scan whole tables for others.
+const PLANNER = '-c jit=off -c random_page_cost=1.1';
 const WAIT_MS = 10_000;
 // Kept by PostgreSQL itself: a time-out in the driver could hand on a connection with its transaction still open.
 const TIME_LIMITS = { statement_timeout: 30_000, idle_in_transaction_session_timeout: 60_000 };
@@ -25,7 +27,7 @@ export async function openDatabase({ databaseUrl, dataDir }, log, { timed = fals
 
   function newPool(options) {
     const pool = new pg.Pool({
-      ...(embedded?.poolOptions ?? { connectionString: databaseUrl, keepAlive: true, ...options }),
+      ...(embedded?.poolOptions ?? { connectionString: databaseUrl, keepAlive: true, options: PLANNER, ...options }),
       connectionTimeoutMillis: WAIT_MS,
       types,
     });
