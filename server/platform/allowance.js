@@ -12,11 +12,9 @@ export class Allowance {
 
   /** False once the window's uses are spent. */
   take() {
-    const now = performance.now();
-    if (now >= this.#refillAt) {
-      this.#used = 0;
-      this.#refillAt = now + this.#windowMs;
-    }
+    // The clock is read only at either end of a window, since it costs more than the rest.
+    if (this.#used >= this.#most && performance.now() >= this.#refillAt) this.#used = 0;
+    if (this.#used === 0) this.#refillAt = performance.now() + this.#windowMs;
     return ++this.#used <= this.#most;
   }
 }

@@ -27,7 +27,8 @@ export function createThrottle() {
   return {
     /** Throws past the limit, and says whether the token is a proved one. `caller.ip` is read only if it isn't. */
     admit(authorization, caller) {
-      const known = tokens.get(authorization);
+      // Peeking skips the cache's reordering. A token that falls out of it just proves itself again.
+      const known = tokens.peek(authorization);
       const own = known?.good === true;
       if (!(own ? known.allowance : allowanceOfNetwork(caller.ip)).take()) throw tooFast();
       return own;

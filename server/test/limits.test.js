@@ -5,6 +5,7 @@ import { describe, it } from 'node:test';
 
 import { io } from 'socket.io-client';
 
+import { Allowance } from '../platform/allowance.js';
 import { UPLOADS_A_MEMBER } from '../platform/media/upload.js';
 import { EVENTS_A_WINDOW, SOCKETS_A_MEMBER } from '../platform/sockets.js';
 import { REQUESTS_A_NETWORK, REQUESTS_A_TOKEN } from '../platform/throttle.js';
@@ -14,6 +15,14 @@ import { serverForFile } from './support/server.js';
 import { startTlsProxy } from './support/tlsProxy.js';
 
 const LINUX = { skip: process.platform !== 'linux' && 'needs more than one loopback address' };
+
+it('refills an allowance when its window ends', (test) => {
+  let now = 0;
+  test.mock.method(performance, 'now', () => now);
+  const allowance = new Allowance(2, 1000);
+  const takenAt = (ms) => ((now = ms), allowance.take());
+  assert.deepEqual([0, 1, 2, 999, 1000, 1001, 1002].map(takenAt), [true, true, false, false, true, true, false]);
+});
 
 describe('limits', () => {
   const server = serverForFile({ env: { RATE_LIMITS: 'on', TRUST_PROXY: '127.0.0.1' } });

@@ -90,6 +90,7 @@ describe('a running server', () => {
     assert.equal((await member.get('/operator/metrics')).status, 401);
     const metrics = String(await createClient(server.url, OPERATOR_TOKEN).ok.get('/operator/metrics'));
     assert.match(metrics, /^tonight_request_seconds_count\{route="GET \/people\/:id",status="\d+"\} 1$/m);
+    assert.match(metrics, /^tonight_request_seconds_bucket\{route="GET \/people\/:id",status="\d+",le="\+Inf"\} 1$/m);
     assert.match(metrics, /^process_resident_memory_bytes \d+$/m);
     assert.match(metrics, /^tonight_sockets \d+$/m);
     assert.ok(!metrics.includes(member.id));
