@@ -14,6 +14,7 @@ import { ListRow } from '../ListRow';
 import { Screen } from '../Screen';
 import { SectionLabel } from '../SectionLabel';
 import { Text } from '../Text';
+import { StoredModelsRow } from '../language/StoredModelsRow';
 import { useAccount } from '@/contexts/AccountContext';
 import { useMe } from '@/hooks/useMe';
 import { absoluteUrl } from '@/src/api/links';
@@ -82,6 +83,7 @@ export function YouScreen() {
             onPress={() => Linking.openURL(absoluteUrl(`/legal/${name}`))}
           />
         ))}
+        <StoredModelsRow />
       </Group>
       <Exits email={me.email} />
     </Screen>
