@@ -51,7 +51,7 @@ end $$;
 create function shown_plans(people uuid[], plan_ids uuid[]) returns setof plans language sql stable as $$
   select * from plans
   where host_id <> all (people) and id not in (select unnest(plan_ids))
-    and (select suspended_at is null and deleted_at is null from users where users.id = host_id)
+    and (select true from listed_members where listed_members.id = host_id)
 $$;
 
 -- One entry a seat, in order of joining. It is null where the viewer may not see who sits there.

@@ -9,4 +9,4 @@ export const fetchOwnPlans = () => api.get('/plans/mine');
 export const fetchPlan = (id) => api.get(`/plans/${encodeURIComponent(id)}`);
 export const savePlan = (id, plan) => (id ? api.put(`/plans/${id}`, plan) : api.post('/plans', plan));
 /** `action` is 'join', 'leave' or 'cancel'. */
-export const actOnPlan = (id, action) => api.post(`/plans/${id}/${action}`);
+export const actOnPlan = (id, action) => api.post(`/plans/${id}/${action}`, {});
