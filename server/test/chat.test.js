@@ -169,7 +169,13 @@ describe('Who is kept out', () => {
     assert.deepEqual(await db.selectFrom('messages').selectAll().where('chatId', '=', chatId).execute(), []);
     const filed = await db.selectFrom('reports').selectAll().where('targetId', '=', message.id).executeTakeFirst();
     assert.equal(filed.accusedId, bea.id);
-    assert.deepEqual(filed.evidence, { type: 'text', body: message.body, videoKey: null, sentAt: message.sentAt });
+    assert.deepEqual(filed.evidence, {
+      type: 'text',
+      body: message.body,
+      videoKey: null,
+      durationS: null,
+      sentAt: message.sentAt,
+    });
   });
 
   for (const [column, code] of Object.entries({ suspendedAt: 'suspended', deletedAt: 'signed_out' })) {
