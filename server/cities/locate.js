@@ -46,7 +46,7 @@ function nearestIn({ index, lat, lon, enough, withinKm }, point, wanted) {
 function countriesAt(point, { tiles, depth, zoneCountries }) {
   const parts = tiles.get(tileOf(point, depth));
   if (!parts) return zonesAt(point).flatMap((zone) => zoneCountries[zone] ?? []);
-  return parts.filter(({ rings }) => !rings || encloses(rings, point)).flatMap(({ countries }) => countries);
+  return parts.filter(({ outline }) => !outline || encloses(outline, point)).flatMap(({ countries }) => countries);
 }
 
 /** Gives a function from a point to the places that a local would most likely name there, best first. */

@@ -1,14 +1,15 @@
-// An outline is a list of rings, each the longitudes and latitudes of its corners in turn.
+// An outline is the longitudes and latitudes of its corners in turn, with a corner of NaNs after each ring. Many small
+// arrays would take several times the memory.
 
-/** By the even-odd rule. */
-export function encloses(rings, { lat, lon }) {
+export const outlineOf = (rings) => new Float32Array(rings.flatMap((ring) => [...ring.flat(), NaN, NaN]));
+
+/** By the even-odd rule. An edge to a NaN crosses nothing. */
+export function encloses(outline, { lat, lon }) {
   let inside = false;
-  for (const ring of rings) {
-    for (let at = 2; at < ring.length; at += 2) {
-      if (ring[at + 1] > lat === ring[at - 1] > lat) continue;
-      const along = (lat - ring[at + 1]) / (ring[at - 1] - ring[at + 1]);
-      if (lon < ring[at] + along * (ring[at - 2] - ring[at])) inside = !inside;
-    }
+  for (let at = 2; at < outline.length; at += 2) {
+    if (outline[at + 1] > lat === outline[at - 1] > lat) continue;
+    const along = (lat - outline[at + 1]) / (outline[at - 1] - outline[at + 1]);
+    if (lon < outline[at] + along * (outline[at - 2] - outline[at])) inside = !inside;
   }
   return inside;
 }

@@ -2,12 +2,13 @@ import { setCache } from 'geo-tz/all';
 import simplify from 'simplify-js';
 
 import { groupBy } from './helpers.js';
-import { ringsOf, tileOf } from '../outlines.js';
+import { outlineOf, ringsOf, tileOf } from '../outlines.js';
 
 // Below this share of both a zone's places and a country's, places are strays with a wrong zone.
 const LEAST_SHARE = 0.1;
 // About 30 m.
 const TOLERANCE_DEGREES = 0.0003;
+const NO_COUNTRY = [];
 
 /** The countries of each time zone: nearly always one, so the zones' outlines serve as borders. */
 function countriesByZone(places) {
@@ -31,7 +32,7 @@ function simplified(ring) {
     ring.map(([x, y]) => ({ x, y })),
     TOLERANCE_DEGREES,
   );
-  return corners.flatMap(({ x, y }) => [x, y]);
+  return corners.map(({ x, y }) => [x, y]);
 }
 
 /**
@@ -42,6 +43,8 @@ function simplified(ring) {
 export function readBorders(places) {
   const zoneCountries = countriesByZone(places);
   const borders = { zoneCountries, depth: 0, tiles: new Map() };
+  // Shared, since most tiles lie in one country.
+  const wholeTiles = new Map(Object.entries(zoneCountries).map(([zone, countries]) => [zone, [{ countries }]]));
 
   function addTile(path, { features }) {
     if (!features.length) return;
@@ -49,6 +52,7 @@ export function readBorders(places) {
     if (path.length !== borders.depth) throw new Error("geo-tz's tiles are no longer all of one size");
     const parts = features.map(({ properties, geometry }) => ({
       countries: zoneCountries[properties.tzid] ?? [],
+      zone: properties.tzid,
       rings: ringsOf(geometry),
     }));
     const [ring] = parts[0].rings;
@@ -57,8 +61,8 @@ export function readBorders(places) {
     borders.tiles.set(
       tileOf({ lon: mean(0), lat: mean(1) }, borders.depth),
       isOneCountry
-        ? [{ countries: parts[0].countries }]
-        : parts.map((part) => ({ ...part, rings: part.rings.map((corners) => new Float32Array(simplified(corners))) })),
+        ? (wholeTiles.get(parts[0].zone) ?? NO_COUNTRY)
+        : parts.map(({ countries, rings }) => ({ countries, outline: outlineOf(rings.map(simplified)) })),
     );
   }
 

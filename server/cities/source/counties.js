@@ -1,7 +1,7 @@
 import { feature } from 'topojson-client';
 
 import { readPackageJson } from './helpers.js';
-import { ringsOf } from '../outlines.js';
+import { outlineOf, ringsOf } from '../outlines.js';
 
 /**
  * The outlines of US counties by FIPS code, and a
@@ -12,7 +12,7 @@ export function readCounties() {
   const outlines = new Map(
     feature(atlas, atlas.objects.counties).features.map(({ id, geometry }) => [
       Number(id),
-      ringsOf(geometry).map((ring) => new Float32Array(ring.flat())),
+      outlineOf(ringsOf(geometry)),
     ]),
   );
 
