@@ -13,7 +13,11 @@ export const partyOfOne = (userId) => sql`(select ${userId}::uuid)`;
 
 /** A condition that holds unless someone in one party is in a block with someone in the other. */
 export function noBlockBetween(party, otherParty) {
-  return sql`not exists (select from hidden_pairs where blocked and viewer_id in ${party} and other_id in ${otherParty})`;
+  // Arrays and `offset 0` hold the planner to looking up each pair. As a join, it reads every block there is.
+  return sql`not exists (
+    select from hidden_pairs
+    where blocked and viewer_id = any (array${party}) and other_id = any (array${otherParty}) offset 0
+  )`;
 }
 
 /** A condition on a member's id: they may be shown to the viewer. */
