@@ -1,12 +1,10 @@
-import { buffer } from 'node:stream/consumers';
-
 import { DAY_MS, MINUTE_MS } from '@tonight/rules/durations';
 import { LIMITS } from '@tonight/rules/limits';
 import { z } from 'zod';
 
 import { eraseUnusedPhotos, storePhoto } from './library.js';
 import { photoLink } from './links.js';
-import { takeUpload } from '../platform/media/upload.js';
+import { takeWholeUpload } from '../platform/media/upload.js';
 
 const UPLOADS = { name: 'photos', max: 100, windowMs: DAY_MS, message: 'You can add up to 100 photos a day.' };
 const photoReply = z.object({ photoKey: z.string(), url: z.string() });
@@ -17,8 +15,8 @@ export default async function photoRoutes(app) {
 
   app.post('/media/photo', { config, schema: { response: { 200: photoReply } } }, async (request) => {
     await app.limit(UPLOADS, request.member.id);
-    const bytes = await takeUpload(request, { what: 'photo', maxBytes: LIMITS.photoBytes }, buffer);
-    return photoView(await storePhoto(app, request.member.id, bytes));
+    const store = (bytes) => storePhoto(app, request.member.id, bytes);
+    return photoView(await takeWholeUpload(request, { what: 'photo', maxBytes: LIMITS.photoBytes }, store));
   });
 
   app.get(
