@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { CreateBucketCommand, S3Client } from '@aws-sdk/client-s3';
+import { CreateBucketCommand, DeleteObjectCommand, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
 
 import { eventually } from './client.js';
 import { freePorts } from './ports.js';
@@ -52,7 +52,12 @@ export async function startSeaweed() {
 
   return {
     async newBucket(Bucket) {
-      await eventually(() => client.send(new CreateBucketCommand({ Bucket })).catch(() => false), 90_000);
+      const probe = { Bucket, Key: 'probe' };
+      const untilItWorks = (command) => eventually(() => client.send(command).catch(() => false), 90_000);
+      await untilItWorks(new CreateBucketCommand({ Bucket }));
+      // SeaweedFS makes a bucket well before it has a volume to write to.
+      await untilItWorks(new PutObjectCommand({ ...probe, Body: 'ready?' }));
+      await untilItWorks(new DeleteObjectCommand(probe));
       return { S3_BUCKET: Bucket, S3_ENDPOINT: endpoint, S3_ACCESS_KEY_ID: accessKey, S3_SECRET_ACCESS_KEY: secretKey };
     },
     async stop() {
