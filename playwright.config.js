@@ -6,8 +6,8 @@ module.exports = defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.spec.js',
   globalSetup: './e2e/support/build.js',
-  // Each test has a server and a database of its own, which is as much as a small machine holds.
-  workers: 1,
+  // Each test has a server, a database and browsers of its own, which keep two cores busy.
+  workers: '50%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),

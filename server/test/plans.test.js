@@ -21,7 +21,8 @@ const people = (names, options) => membersNamed(server, names, options);
 const list = (member, { lat, lon }, query = '') => member.ok.get(`/plans?near=${lat},${lon}&${query}`);
 const titles = async (...request) => (await list(...request)).plans.map(({ title }) => title);
 const statusOf = async (reply) => (await reply).status;
-const announce = (event, facts) => inTransaction(server.app(), (tx) => server.app().lifecycle.announce(event, tx, facts));
+const announce = (event, facts) =>
+  inTransaction(server.app(), (tx) => server.app().lifecycle.announce(event, tx, facts));
 
 describe('seats', () => {
   test('Acceptance check 8: with capacity 2, A joins and B is told "Full"; leaving reopens it', async () => {
@@ -54,7 +55,10 @@ describe('seats', () => {
     for (let round = 0; round < 6; round++) {
       const [at, cat] = [freshPlace(), await server.member()];
       const shrunk = await hostPlan(server, host, at, { capacity: 3, guests: [ana] });
-      await Promise.all([cat.post(`${shrunk.path}/join`), host.put(shrunk.path, planDetails(server, at, { capacity: 2 }))]);
+      await Promise.all([
+        cat.post(`${shrunk.path}/join`),
+        host.put(shrunk.path, planDetails(server, at, { capacity: 2 })),
+      ]);
       assert.equal((await host.ok.get(shrunk.path)).spotsLeft, 0);
 
       const { path } = await hostPlan(server, host, at);
@@ -78,7 +82,10 @@ describe('seats', () => {
     assert.deepEqual([await titles(ana, at), await titles(host, at)], [[], []]);
     server.clock.advance(30 * DAY_MS);
     await server.app().jobs.run('erase old plans');
-    assert.deepEqual(await server.app().db.selectFrom('plans').select('id').where('hostId', '=', host.id).execute(), []);
+    assert.deepEqual(
+      await server.app().db.selectFrom('plans').select('id').where('hostId', '=', host.id).execute(),
+      [],
+    );
   });
 });
 
@@ -163,7 +170,10 @@ describe('the list', () => {
 
   test('reaches exactly the radius in every direction, at the date line and the pole too, and pages', async () => {
     const [host, ana] = await people('Host Ana', { tier: 'platinum' });
-    for (const centre of [{ lat: -17, lon: 179.99 }, { lat: 89.9, lon: 20 }].map(roughPosition)) {
+    for (const centre of [
+      { lat: -17, lon: 179.99 },
+      { lat: 89.9, lon: 20 },
+    ].map(roughPosition)) {
       const startsAt = planDetails(server).startsAt;
       for (let bearing = 0; bearing < 360; bearing += 10) {
         await hostPlan(server, host, destination(centre, 49.99, bearing), { title: 'In', startsAt });
@@ -197,9 +207,13 @@ describe('the list', () => {
 
   test("the demo's plans are labelled as samples, and are added once", async () => {
     const [centre, [ana, ...hosts]] = [freshPlace(), await people('Ana A B C D E F G')];
-    for (let time = 0; time < 2; time++) await addSamplePlans(server.app(), { centre, hostIds: hosts.map(({ id }) => id) });
+    for (let time = 0; time < 2; time++)
+      await addSamplePlans(server.app(), { centre, hostIds: hosts.map(({ id }) => id) });
     const { plans } = await list(ana, centre);
-    assert.deepEqual(plans.map(({ state }) => state), ['open', 'open', 'full', 'open', 'open']);
+    assert.deepEqual(
+      plans.map(({ state }) => state),
+      ['open', 'open', 'full', 'open', 'open'],
+    );
     assert.ok(plans.every(({ title }) => title.endsWith('(sample)')));
   });
 });
@@ -207,7 +221,10 @@ describe('the list', () => {
 describe('safety', () => {
   async function assertHidden(member, { path, lat, lon }) {
     const missing = await member.get(`/plans/${randomUUID()}`);
-    for (const reply of [member.get(path), ...['join', 'leave', 'cancel'].map((action) => member.post(`${path}/${action}`))]) {
+    for (const reply of [
+      member.get(path),
+      ...['join', 'leave', 'cancel'].map((action) => member.post(`${path}/${action}`)),
+    ]) {
       assert.deepEqual([(await reply).status, (await reply).body], [404, missing.body]);
     }
     assert.deepEqual([await titles(member, { lat, lon }), (await member.ok.get('/plans/mine')).plans], [[], []]);
@@ -249,10 +266,13 @@ describe('safety', () => {
   test('sharing a plan opens a profile; looking at one does not', async () => {
     const [host, ana, bea] = await people('Host Ana Bea');
     await hostPlan(server, host, freshPlace(), { guests: [ana] });
-    assert.deepEqual(await Promise.all([ana, bea].map((viewer) => statusOf(viewer.get(`/people/${host.id}`)))), [200, 404]);
+    assert.deepEqual(
+      await Promise.all([ana, bea].map((viewer) => statusOf(viewer.get(`/people/${host.id}`)))),
+      [200, 404],
+    );
   });
 
-  test("a report hides the plan and frees the seat; three suspend the host, which hides it from all", async () => {
+  test('a report hides the plan and frees the seat; three suspend the host, which hides it from all', async () => {
     const [host, ana, bea, cat, dee] = await people('Host Ana Bea Cat Dee');
     const plan = await hostPlan(server, host, freshPlace(), { guests: [ana, dee] });
     const report = (member) => member.ok.post('/reports', { targetType: 'plan', targetId: plan.id, reason: 'spam' });

@@ -3,7 +3,15 @@ import { HOUR_MS } from '@tonight/rules/durations';
 /** A request for a plan at `at` that starts in `hours`. */
 export function planDetails(server, at, { hours = 2, ...details } = {}) {
   const startsAt = new Date(server.clock.now().getTime() + hours * HOUR_MS).toISOString();
-  return { title: 'Rooftop drinks', category: 'drinks', placeName: 'The roof', capacity: 4, startsAt, ...at, ...details };
+  return {
+    title: 'Rooftop drinks',
+    category: 'drinks',
+    placeName: 'The roof',
+    capacity: 4,
+    startsAt,
+    ...at,
+    ...details,
+  };
 }
 
 /** Posts a plan and has `guests` join it. Gives the plan with its `path`. */
