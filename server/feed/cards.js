@@ -4,6 +4,7 @@ import { PING_STATES, ageAt, pingState } from '@tonight/rules/visibility';
 import { z } from 'zod';
 
 import { thumbnailLink } from '../photos/links.js';
+import { asciiJson } from '../platform/asciiJson.js';
 import { linkHour } from '../platform/media/links.js';
 
 export const cardReply = z.strictObject({
@@ -25,14 +26,10 @@ const ENDINGS = Array.from({ length: WIDEST_RADIUS_KM * 2 + 1 }, (_, halfKms) =>
   ),
 );
 
-// One character outside ASCII would double the size of the whole reply in memory, and slow its encoding.
-const asAscii = (json) =>
-  json.replace(/[^\0-\x7f]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
-
 function sharedPart(app, person, age, now) {
   const { id, firstName, intents, note, visiting } = person;
   const photoUrl = thumbnailLink(app, person.photoKey, now);
-  const json = asAscii(JSON.stringify({ id, firstName, age, photoUrl, intents, note, visiting }));
+  const json = asciiJson({ id, firstName, age, photoUrl, intents, note, visiting });
   // Through bytes, to get one flat string in place of a chain of slices.
   return Buffer.from(`,${json.slice(0, -1)},`, 'latin1').toString('latin1');
 }

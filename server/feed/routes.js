@@ -8,6 +8,7 @@ import { countsPerKm } from './counts.js';
 import { createCursors } from './cursors.js';
 import { nearestFirst } from './nearestFirst.js';
 import { maxRadiusOf, pingedYou } from './reach.js';
+import { sendAsciiJson } from '../platform/asciiJson.js';
 
 const config = { access: 'on' };
 const blankAsMissing = (field) => z.preprocess((value) => value || undefined, field.optional());
@@ -27,12 +28,6 @@ export default async function feedRoutes(app) {
   const cursors = createCursors(app.secrets.key('cursor'));
   const clockMs = () => app.clock.now().getTime();
 
-  // Cards are ASCII, so their bytes are a plain copy. Bytes skip the reply's schema, so tests send it back through.
-  const sendJson = (reply, json) =>
-    void reply
-      .type('application/json; charset=utf-8')
-      .send(app.settings.checkReplies ? JSON.parse(json) : Buffer.from(json, 'latin1'));
-
   app.get('/feed', { config, schema: feedSchema }, ({ viewer, query }, reply) => {
     const now = clockMs();
     const radiusKm = clampRadius(query.radiusKm ?? viewer.radiusKm, tierAt(viewer, now));
@@ -40,7 +35,7 @@ export default async function feedRoutes(app) {
     const { people, next } = nearestFirst(feed.people.atlas, viewer, { radiusKm, after, count: LIMITS.feedPage, now });
     const nextCursor = next && `"${cursors.seal(next, viewer)}"`;
     const cards = cardsJson(app, viewer, people, now);
-    sendJson(reply, `{"radiusKm":${radiusKm},"people":${cards},"nextCursor":${nextCursor}}`);
+    sendAsciiJson(reply, `{"radiusKm":${radiusKm},"people":${cards},"nextCursor":${nextCursor}}`);
   });
 
   app.get('/feed/counts', { config, schema: countsSchema }, ({ viewer }) => {
@@ -51,7 +46,7 @@ export default async function feedRoutes(app) {
   app.get('/pings', { config, schema: pingedYouSchema }, ({ viewer }, reply) => {
     const now = clockMs();
     const people = pingedYou(feed.people, viewer, now).slice(0, LIMITS.pingedYou);
-    sendJson(reply, `{"people":${cardsJson(app, viewer, people, now)}}`);
+    sendAsciiJson(reply, `{"people":${cardsJson(app, viewer, people, now)}}`);
   });
 
   sockets.on('feed:watch', watchSchema, async ({ withinKm }, socket) => {
