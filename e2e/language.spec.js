@@ -16,6 +16,9 @@ async function chatting({ server, open }, { said = [], models = true } = {}) {
   return { page, button, composer: composerIn(page), ana, bea, chatId };
 }
 
+/** A message becomes a button once its language has been told. */
+const tapToTranslate = (page, text) => page.getByRole('button', { name: text }).click();
+
 /** Chooses Translate in the menu of each message. */
 async function chooseTranslate({ button }) {
   const menus = button("Options for Bea's message");
@@ -35,7 +38,7 @@ test('Acceptance check 10: offline, with the model downloaded, Translate shows a
   const sent = [];
   page.on('request', (request) => sent.push(`${request.url()} ${request.postData() ?? ''}`));
 
-  await page.getByText(DRINK_ES).click();
+  await tapToTranslate(page, DRINK_ES);
   await expect(button(/^Download \(6 MB\)/)).toBeVisible();
   await checkScreen(page, 'translate-offer');
   await button(/^Download/).click();
@@ -89,7 +92,7 @@ test('Acceptance check 11: Draft fills an empty composer with editable text, and
 
 test('a server with no models: translation is unavailable, and Draft gives a starter', async ({ server, open }) => {
   const { page, button, composer } = await chatting({ server, open }, { said: [DRINK_ES], models: false });
-  await page.getByText(DRINK_ES).click();
+  await tapToTranslate(page, DRINK_ES);
   await expect(page.getByText('Translation unavailable on this device.')).toBeVisible();
   await button('Draft').click();
   await expect(composer).toHaveValue(/Bea/);
@@ -100,7 +103,7 @@ test('a server with no models: translation is unavailable, and Draft gives a sta
 
 test('a download can be cancelled, and a damaged one is refused and tried again', async ({ server, open }) => {
   const { page, button } = await chatting({ server, open }, { said: [TRAFFIC_ES] });
-  await page.getByText(TRAFFIC_ES).click();
+  await tapToTranslate(page, TRAFFIC_ES);
 
   await page.route('**/models/files/*', () => {});
   await button(/^Download/).click();
@@ -147,7 +150,7 @@ test('the detector loads with the first message shown, and no engine before it i
   await expect(page.getByText(DRINK_ES)).toBeVisible();
   expect(await loadedScripts()).toEqual({ detector: false, drafter: false });
 
-  await page.getByText(DRINK_ES).click();
+  await tapToTranslate(page, DRINK_ES);
   await expect(page.getByText('Tap to translate')).toBeVisible();
   expect(await loadedScripts()).toEqual({ detector: true, drafter: false });
 });
