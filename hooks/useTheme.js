@@ -1,16 +1,16 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance } from 'react-native';
 
+import { useStore } from './useStore';
 import { DARK, LIGHT } from '@/constants/colors';
+import { createStore } from '@/src/utils/store';
 
 const THEMES = { light: { colors: LIGHT, dark: false }, dark: { colors: DARK, dark: true } };
 
-function onChange(listener) {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
+// The scheme is read once and then only followed. useColorScheme reads it on every render, and Chromium drops
+// a change that is read before it is announced, which leaves a screen half light and half dark.
+const scheme = createStore(Appearance.getColorScheme());
+Appearance.addChangeListener(({ colorScheme }) => scheme.set(colorScheme));
 
-// The web's useColorScheme misses a change that comes while a screen mounts, leaving it half light and half dark.
 export function useTheme() {
-  return THEMES[useSyncExternalStore(onChange, Appearance.getColorScheme)] ?? THEMES.light;
+  return THEMES[useStore(scheme)] ?? THEMES.light;
 }
