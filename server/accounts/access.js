@@ -11,6 +11,7 @@ import { PHRASES } from '@tonight/rules/phrases';
 import { tierAt } from '@tonight/rules/tiers';
 
 import { bearerToken, hashOfToken } from './sessions.js';
+import { PREPARED } from '../platform/database/prepared.js';
 import { Refusal, notFound } from '../platform/refusal.js';
 import { sameSecret } from '../platform/secrets.js';
 
@@ -38,6 +39,7 @@ export async function memberOfToken(app, token, access = 'member') {
     .where('tokenHash', '=', hashOfToken(token))
     .where('expiresAt', '>', now)
     .where('deletedAt', 'is', null)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
 
   if (!member) throw signedOut();

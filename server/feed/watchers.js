@@ -4,6 +4,7 @@ import { pingState } from '@tonight/rules/visibility';
 import { WIDEST_REACH, isShown, maxRadiusOf } from './reach.js';
 
 const QUIET_MS = 1000;
+const WATCHERS_A_MS_OF_REST = 25;
 
 const looksOf = ({ spot, firstName, photoKey, intents, note, visiting }) =>
   JSON.stringify([spot.cell, firstName, photoKey, intents, note, visiting]);
@@ -22,6 +23,8 @@ const isNear = (viewer, other) => other !== undefined && chordSquared(viewer.spo
 export class Watchers {
   #bySocket = new Map();
   #viewerOf;
+  #waiting = [];
+  #restUntil = 0;
 
   /** `viewerOf(memberId)` gives the member as they are now, or nothing while they are off. */
   constructor(viewerOf) {
@@ -61,11 +64,19 @@ export class Watchers {
     for (const watcher of this.#bySocket.values()) this.#signal(watcher);
   }
 
-  /** Each change is `{ before, after }`. */
-  signalAbout(allChanges, now) {
-    const changes = allChanges.filter(({ before, after }) => before || after);
-    if (changes.length === 0 || this.size === 0) return;
-    const earlier = new Map(changes.map(({ before, after }) => [(before ?? after).key, before]));
+  /**
+   * Each change is `{ before, after }`. Going through the watchers costs about as much for twenty changes as for one,
+   * so the more watchers there are, the longer changes wait for company. A later call sends what is waiting.
+   */
+  signalAbout(changes, now) {
+    for (const change of changes) if (this.size > 0 && (change.before || change.after)) this.#waiting.push(change);
+    if (this.#waiting.length === 0 || performance.now() < this.#restUntil) return;
+    this.#compare(this.#waiting.splice(0), now);
+    this.#restUntil = performance.now() + Math.floor(this.size / WATCHERS_A_MS_OF_REST);
+  }
+
+  #compare(changes, now) {
+    const earlier = new Map(changes.toReversed().map(({ before, after }) => [(before ?? after).key, before]));
 
     for (const watcher of this.#bySocket.values()) {
       const viewer = watcher.timer ? undefined : this.#viewerOf(watcher.socket.data.memberId);

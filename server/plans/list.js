@@ -7,6 +7,7 @@ import { cubesAround } from './cubes.js';
 import { planRows, planView } from './planView.js';
 import { planIdsOf } from './visibility.js';
 import { loadGazetteer } from '../cities/gazetteer.js';
+import { PREPARED } from '../platform/database/prepared.js';
 import { knownCity } from '../travel/trips.js';
 
 const PAGE = 30;
@@ -23,6 +24,7 @@ function browsingRow(db, userId, now) {
     .select(['profiles.cityId as homeCityId', 'radiusKm', 'trip.cell as tripCell', 'trip.name as tripName'])
     .select(sql`case when statuses.ends_at > ${now} and trip.cell is null then statuses.cell end`.as('ownCell'))
     .where('profiles.userId', '=', userId)
+    .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow();
 }
 

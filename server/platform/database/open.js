@@ -4,6 +4,7 @@ import pg from 'pg';
 import { StartupProblem } from '../startupProblem.js';
 import { startEmbedded } from './embedded.js';
 import { migrate } from './migrate.js';
+import { PreparingClient } from './prepared.js';
 
 const POOL_SIZE = 10;
 // Our queries are short and their pages cached. PostgreSQL's defaults would compile some, and scan whole tables for others.
@@ -28,6 +29,7 @@ export async function openDatabase({ databaseUrl, dataDir }, log, { timed = fals
   function newPool(options) {
     const pool = new pg.Pool({
       ...(embedded?.poolOptions ?? { connectionString: databaseUrl, keepAlive: true, options: PLANNER, ...options }),
+      Client: PreparingClient,
       connectionTimeoutMillis: WAIT_MS,
       types,
     });
