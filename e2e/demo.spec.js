@@ -36,6 +36,7 @@ test('in the demo, one person gets from Welcome to a match 50 km wide', async ({
   await expect(page.getByText(/^\d{3} people out$/)).toBeVisible();
   await expect(page.getByText('Pinged you').first()).toBeVisible();
   await radiusSlider(page).blur();
+  await expect(page.getByText(/pinged you\.$/)).toBeHidden();
   await snap(page, 'demo-on');
 
   await page
