@@ -1,4 +1,4 @@
-import { LISBON, expect, snap, test } from './support/index.js';
+import { LISBON, expect, setLocationPermission, snap, test } from './support/index.js';
 import { addPhotos, button, enterBirthDate } from './support/signUp.js';
 import { nightSwitch, radiusSlider } from './support/tonight.js';
 import { buildDemo } from '../server/demo/build.js';
@@ -47,4 +47,15 @@ test('in the demo, one person gets from Welcome to a match 50 km wide', async ({
   await page.getByRole('button', { name: /^Ping/ }).click();
   await expect(page.getByRole('dialog').getByText(/match/i).first()).toBeVisible();
   await snap(page, 'demo-match');
+});
+
+test('in the demo, a picked city stands in for a position', async ({ server, open }) => {
+  const page = await open(await server.member());
+  await setLocationPermission(page, 'denied');
+  await page.reload();
+  await button(page, 'Demo: pick a city instead').click();
+  await page.getByLabel('Try the demo in').fill('Porto');
+  await page.getByRole('group', { name: 'Suggestions' }).getByRole('button').first().click();
+  await nightSwitch(page).click();
+  await expect(page.getByText(/^\d+ people out$/)).toBeVisible();
 });
