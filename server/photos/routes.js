@@ -4,9 +4,10 @@ import { z } from 'zod';
 
 import { eraseUnusedPhotos, storePhoto } from './library.js';
 import { photoLink } from './links.js';
-import { takeWholeUpload } from '../platform/media/upload.js';
+import { uploadsOf } from '../platform/media/upload.js';
 
 const UPLOADS = { name: 'photos', max: 100, windowMs: DAY_MS, message: 'You can add up to 100 photos a day.' };
+const takePhoto = uploadsOf({ what: 'photo', maxBytes: LIMITS.photoBytes });
 const photoReply = z.object({ photoKey: z.string(), url: z.string() });
 
 export default async function photoRoutes(app) {
@@ -15,8 +16,7 @@ export default async function photoRoutes(app) {
 
   app.post('/media/photo', { config, schema: { response: { 200: photoReply } } }, async (request) => {
     await app.limit(UPLOADS, request.member.id);
-    const store = (bytes) => storePhoto(app, request.member.id, bytes);
-    return photoView(await takeWholeUpload(request, { what: 'photo', maxBytes: LIMITS.photoBytes }, store));
+    return photoView(await takePhoto(request, (bytes) => storePhoto(app, request.member.id, bytes)));
   });
 
   app.get(

@@ -4,6 +4,7 @@ import { Server } from 'socket.io';
 import { Allowance } from './allowance.js';
 import { refusalOfIssue, toRefusal } from './errors.js';
 import { addressReader } from './network.js';
+import { oneAtATime } from './oneAtATime.js';
 import { Refusal, tooFast } from './refusal.js';
 import { relayBetweenProcesses } from './socketRelay.js';
 
@@ -66,7 +67,8 @@ export function createSockets(app, authenticate) {
     socket.on('disconnect', () => clearTimeout(recheck));
 
     const allowance = new Allowance(EVENTS_A_WINDOW, EVENT_WINDOW_MS);
-    let turn = Promise.resolve();
+    // So that a socket's events take effect in the order that they were sent.
+    const inTurn = oneAtATime();
     socket.onAny(async (name, ...rest) => {
       const acknowledge = typeof rest.at(-1) === 'function' ? rest.pop() : () => {};
       try {
@@ -75,10 +77,7 @@ export function createSockets(app, authenticate) {
         if (!event) throw new Refusal(404, 'not_found', 'There is no such event.');
         const { data, error } = event.schema.safeParse(rest[0]);
         if (error) throw refusalOfIssue(error.issues[0].message, error.issues[0].path);
-        // One at a time, so that a socket's events take effect in the order that they were sent.
-        const handled = turn.then(() => event.handler(data, socket));
-        turn = handled.catch(() => {});
-        acknowledge((await handled) ?? {});
+        acknowledge((await inTurn(() => event.handler(data, socket))) ?? {});
       } catch (error) {
         acknowledge({ error: toRefusal(error, app.log, { event: name }).body });
       }

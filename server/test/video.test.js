@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { readdir, rm } from 'node:fs/promises';
+import { request } from 'node:http';
 import { test } from 'node:test';
 
 import { DAY_MS } from '@tonight/rules/durations';
@@ -8,7 +10,9 @@ import { LIMITS } from '@tonight/rules/limits';
 import { matchedPair } from './support/chat.js';
 import { makeClip, probeClip } from './support/clips.js';
 import { plainPhoto } from './support/members.js';
+import { spawnServer } from './support/process.js';
 import { serverForFile } from './support/server.js';
+import { createStorage, temporaryFolder } from './support/storage.js';
 
 const server = serverForFile();
 
@@ -27,6 +31,17 @@ async function sendClip(member, chatId, bytes) {
 function claimSeconds(bytes, seconds) {
   const header = bytes.lastIndexOf('mvhd');
   bytes.writeUInt32BE(seconds * bytes.readUInt32BE(header + 16), header + 20);
+  return bytes;
+}
+
+/** Makes every picture of an MP4 a long run from the start of the file's data. */
+function withOverlappingFrames(bytes) {
+  const fill = (box, countAt, value) => {
+    const start = bytes.indexOf(box, bytes.lastIndexOf('moov')) + countAt;
+    for (let entry = bytes.readUInt32BE(start); entry > 0; entry--) bytes.writeUInt32BE(value, start + 4 * entry);
+  };
+  fill('stco', 8, bytes.indexOf('mdat') + 4);
+  fill('stsz', 12, 2000);
   return bytes;
 }
 
@@ -78,6 +93,7 @@ test('whatever is not a video within 25 MB is refused with its reason', async ()
     [await plainPhoto(), 400, /can't be read/],
     [(await makeClip(2)).subarray(0, 2000), 400, /can't be read|no picture/],
     [streamable.subarray(0, streamable.indexOf('mdat') + 10), 400, /can't be read|no picture/],
+    [withOverlappingFrames(await makeClip(3)), 400, /can't be read/],
     [Buffer.alloc(0), 400, /empty/],
     [Buffer.alloc(LIMITS.videoBytes + 1), 413, /up to 25 MB/],
   ]) {
@@ -85,6 +101,23 @@ test('whatever is not a video within 25 MB is refused with its reason', async ()
     assert.equal(refusal.status, status, JSON.stringify(refusal.body));
     assert.match(refusal.body.message, reason);
   }
+});
+
+test('an odd video leaves no stray line in the log, and one cut off by a crash leaves no file', async (context) => {
+  const [storage, TMPDIR] = [await createStorage(), await temporaryFolder()];
+  const own = spawnServer({ ...storage.env, TMPDIR });
+  context.after(() => own.stop('SIGKILL').then(() => Promise.all([storage.remove(), rm(TMPDIR, { recursive: true })])));
+  const ana = await (await own.ready).member();
+  const clip = await makeClip(1);
+  clip.write('odd!', clip.lastIndexOf('avc1'));
+
+  const headers = { authorization: `Bearer ${ana.token}`, 'content-type': 'multipart/form-data; boundary=b' };
+  const stalled = request(`${own.url}/media/video`, { method: 'POST', headers }).on('error', () => {});
+  stalled.write('--b\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\nfilmed at home');
+  assert.equal((await upload(ana, clip)).status, 400);
+  await own.stop('SIGKILL');
+  assert.doesNotMatch(own.output, /odd!/);
+  assert.deepEqual(await readdir(TMPDIR), []);
 });
 
 test('a key works only for its uploader, and only for a day', async () => {

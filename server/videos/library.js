@@ -1,8 +1,3 @@
-import { createReadStream } from 'node:fs';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import { DAY_MS } from '@tonight/rules/durations';
 import { sql } from 'kysely';
 
@@ -15,21 +10,14 @@ const SENDABLE_MS = DAY_MS;
 const UNUSED_KEPT_MS = 2 * DAY_MS;
 const ERASE_BATCH = 100;
 
-/** Streams an upload to disk, cuts it and stores it. Gives `{ videoKey, durationS }`. */
-export async function storeVideo(app, userId, chunks) {
-  const folder = await mkdtemp(join(tmpdir(), 'tonight-video-'));
-  const [uploaded, cut] = [join(folder, 'uploaded'), join(folder, 'cut')];
-  try {
-    await writeFile(uploaded, chunks);
-    const { extension, durationS } = await cutVideo(uploaded, cut);
-    const key = newMediaKey() + extension;
-    // The row comes first, so that a file left by a failure is found and erased.
-    await app.db.insertInto('videos').values({ key, userId, durationS, createdAt: app.clock.now() }).execute();
-    await app.media.put(key, createReadStream(cut));
-    return { videoKey: key, durationS };
-  } finally {
-    await rm(folder, { recursive: true, force: true });
-  }
+/** Cuts an upload and stores it. Gives `{ videoKey, durationS }`. */
+export async function storeVideo(app, userId, uploaded) {
+  const { bytes, extension, durationS } = await cutVideo(uploaded);
+  const key = newMediaKey() + extension;
+  // The row comes first, so that a file left by a failure is found and erased.
+  await app.db.insertInto('videos').values({ key, userId, durationS, createdAt: app.clock.now() }).execute();
+  await app.media.put(key, bytes);
+  return { videoKey: key, durationS };
 }
 
 /** `{ videoKey, durationS }`, if this member uploaded it lately. */

@@ -7,7 +7,7 @@ export function createDiskStore(folder) {
   const pathOf = (name) => join(folder, name.slice(0, 2), name);
 
   return {
-    /** `content` is a buffer or a file's stream. The file is whole and on disk once this returns. */
+    /** `content` is a buffer or a stream. The file is whole and on disk once this returns. */
     async put(name, content) {
       const path = pathOf(name);
       await mkdir(dirname(path), { recursive: true });

@@ -4,13 +4,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 
+import { oneAtATime } from '../oneAtATime.js';
 import { Refusal, invalid, tooFast } from '../refusal.js';
 
 export const UPLOADS_A_MEMBER = 8;
 const UPLOADS_A_PROCESS = 200;
 
 const underWay = new Set();
-let turn = Promise.resolve();
 
 async function holdingAPlace({ member }, work) {
   if ([...underWay].filter(({ id }) => id === member.id).length >= UPLOADS_A_MEMBER) {
@@ -22,11 +22,8 @@ async function holdingAPlace({ member }, work) {
   return work().finally(() => underWay.delete(place));
 }
 
-/**
- * Gives `consume` the stream of a multipart request's `file`, and returns its result.
- * `what` names the file in refusals.
- */
-export async function takeUpload(request, { what, maxBytes }, consume) {
+/** The chunks of a multipart request's `file`. */
+async function chunksOfUpload(request, { what, maxBytes }) {
   const missing = () => invalid(`Send the ${what} as a multipart field named "file".`, 'file');
   const tooLarge = () => new Refusal(413, 'too_large', `A ${what} can be up to ${maxBytes / 1_000_000} MB.`);
   // Room for the multipart envelope; past it, the length alone settles the matter.
@@ -49,26 +46,34 @@ export async function takeUpload(request, { what, maxBytes }, consume) {
     if (size > maxBytes) throw tooLarge();
     if (size === 0) throw invalid(`The ${what} file is empty.`, 'file');
   }
-  return holdingAPlace(request, async () => consume(chunks()));
+  return chunks();
+}
+
+async function withNamelessFile(work) {
+  const path = join(tmpdir(), `tonight-upload-${randomUUID()}`);
+  const file = await open(path, 'wx+', 0o600);
+  try {
+    // An upload can hold a position, and without a name it can't outlive a crash.
+    await rm(path);
+    return await work(file);
+  } finally {
+    await file.close();
+  }
 }
 
 /**
- * Gives `work` the bytes of an upload. Uploads wait on disk and are worked on one at a time, because one decoded
- * photo can take hundreds of megabytes.
+ * Gives a function that takes a request's upload and hands its bytes to `work`. `what` names the file in refusals.
+ * Uploads of one kind wait on disk and are worked on one at a time, because one can take hundreds of megabytes.
  */
-export function takeWholeUpload(request, limits, work) {
-  return takeUpload(request, limits, async (chunks) => {
-    const path = join(tmpdir(), `tonight-upload-${randomUUID()}`);
-    const file = await open(path, 'wx+', 0o600);
-    try {
-      // It can hold a position, and without a name it can't outlive a crash.
-      await rm(path);
-      await file.writeFile(chunks);
-      const working = turn.then(async () => work(await buffer(file.createReadStream({ start: 0 }))));
-      turn = working.catch(() => {});
-      return await working;
-    } finally {
-      await file.close();
-    }
-  });
+export function uploadsOf({ what, maxBytes }) {
+  const inTurn = oneAtATime();
+  return async (request, work) => {
+    const chunks = await chunksOfUpload(request, { what, maxBytes });
+    return holdingAPlace(request, () =>
+      withNamelessFile(async (file) => {
+        await file.writeFile(chunks);
+        return inTurn(async () => work(await buffer(file.createReadStream({ start: 0 }))));
+      }),
+    );
+  };
 }
