@@ -1,8 +1,9 @@
 import { randomInt } from 'node:crypto';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tonight/rules/durations';
+import { DAY_MS, MINUTE_MS } from '@tonight/rules/durations';
 import { LIMITS } from '@tonight/rules/limits';
 
+import { fromOneNetwork } from './networkLimit.js';
 import { Refusal, invalid } from '../platform/refusal.js';
 import { sameSecret } from '../platform/secrets.js';
 
@@ -21,22 +22,37 @@ const CODES_TO_ONE_EMAIL = [
     message: 'Too many codes were sent to this address. Use the last one, or try again tomorrow.',
   },
 ];
-// Roomy, because a bar full of people shares one network address.
-const CODES_FROM_ONE_NETWORK = {
-  name: 'codes from a network',
-  max: 600,
-  windowMs: HOUR_MS,
-  message: 'Too many sign-ins have come from this network. Try again later, or on mobile data.',
-};
+const CODES_FROM_ONE_NETWORK = fromOneNetwork('codes from a network');
 
 const emailHashOf = (app, email) => app.secrets.hash('code email', email);
 const codeHashOf = (app, email, code) => app.secrets.hash('code', `${email} ${code}`);
+
+async function deliver(app, email, code) {
+  try {
+    await app.mail.send({
+      to: email,
+      subject: `${code} is your Tonight code`,
+      text: `Enter ${code} in the app to sign in. It works once, for ${LIMITS.codeMinutes} minutes.\n\nIf you didn't ask for it, you can ignore this mail.`,
+    });
+  } catch (error) {
+    // The mail server's own words can hold the address.
+    app.log.error({ code: error.code, responseCode: error.responseCode }, "A sign-in code couldn't be mailed");
+    // Or retrying through an outage would lock the address out well past its end.
+    for (const limit of CODES_TO_ONE_EMAIL) await app.refund(limit, email);
+    if (error.command === 'RCPT TO' && error.responseCode >= 500) {
+      throw invalid("Mail to this address can't be delivered. Check the spelling.", 'email');
+    }
+    throw new Refusal(503, 'mail_failed', "We couldn't send the email just now. Try again in a moment.");
+  }
+}
 
 export async function mailCode(app, email, ip) {
   await app.limit(CODES_FROM_ONE_NETWORK, ip);
   for (const limit of CODES_TO_ONE_EMAIL) await app.limit(limit, email);
 
   const code = String(randomInt(10 ** LIMITS.codeDigits)).padStart(LIMITS.codeDigits, '0');
+  // Stored only once it is sent, so a failed mail neither replaces the last code nor earns five more guesses.
+  await deliver(app, email, code);
   const fresh = {
     codeHash: codeHashOf(app, email, code),
     tries: 0,
@@ -47,21 +63,6 @@ export async function mailCode(app, email, ip) {
     .values({ emailHash: emailHashOf(app, email), ...fresh })
     .onConflict((conflict) => conflict.column('emailHash').doUpdateSet(fresh))
     .execute();
-
-  try {
-    await app.mail.send({
-      to: email,
-      subject: `${code} is your Tonight code`,
-      text: `Enter ${code} in the app to sign in. It works once, for ${LIMITS.codeMinutes} minutes.\n\nIf you didn't ask for it, you can ignore this mail.`,
-    });
-  } catch (error) {
-    // The mail server's own words can hold the address.
-    app.log.error({ code: error.code, responseCode: error.responseCode }, "A sign-in code couldn't be mailed");
-    if (error.command === 'RCPT TO' && error.responseCode >= 500) {
-      throw invalid("Mail to this address can't be delivered. Check the spelling.", 'email');
-    }
-    throw new Refusal(503, 'mail_failed', "We couldn't send the email just now. Try again in a moment.");
-  }
   return code;
 }
 

@@ -2,7 +2,7 @@ import { PHRASES } from '@tonight/rules/phrases';
 import { sql } from 'kysely';
 
 import { suspended } from './access.js';
-import { issueToken } from './sessions.js';
+import { issueToken, makeRoomForSession } from './sessions.js';
 import { inTransaction } from '../platform/database/transaction.js';
 import { Refusal } from '../platform/refusal.js';
 
@@ -34,6 +34,7 @@ export function signIn(app, identity) {
         .values({ ...identity, userId: user.id })
         .execute();
     }
+    await makeRoomForSession(app, tx, user.id);
     return { userId: user.id, token: await issueToken(tx, user.id, now) };
   });
 }

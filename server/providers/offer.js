@@ -1,20 +1,15 @@
-import { HOUR_MS } from '@tonight/rules/durations';
 import { PHONE_RETURN_URL } from '@tonight/rules/providers';
 import { providerStartSchema } from '@tonight/rules/schemas/account';
 import { z } from 'zod';
 
 import { beginAttempt, finishAttempt } from './attempts.js';
 import { providerClient } from './client.js';
+import { fromOneNetwork } from '../accounts/networkLimit.js';
 import { invalid } from '../platform/refusal.js';
 
 const config = { access: 'open' };
 const RETURN_PATH = '/auth/provider/return';
-const ATTEMPTS_FROM_ONE_NETWORK = {
-  name: 'provider sign-ins from a network',
-  max: 600,
-  windowMs: HOUR_MS,
-  message: 'Too many sign-ins have come from this network. Try again later, or on mobile data.',
-};
+const ATTEMPTS_FROM_ONE_NETWORK = fromOneNetwork('provider sign-ins from a network');
 
 function noProvider() {
   throw invalid("Provider sign-in isn't set up here. Use your email.", 'provider');

@@ -4,7 +4,8 @@ import { describe, it } from 'node:test';
 import { MINUTE_MS } from '@tonight/rules/durations';
 import { sql } from 'kysely';
 
-import { createClient } from './support/client.js';
+import { SESSIONS_A_MEMBER } from '../accounts/sessions.js';
+import { createClient, eventually } from './support/client.js';
 import { serverForFile } from './support/server.js';
 
 describe('signing in and the age gate', () => {
@@ -56,12 +57,30 @@ describe('signing in and the age gate', () => {
     assert.equal((await signIn('eager@example.com', code)).status, 200);
   });
 
-  it('says so when the mail server fails, and works on a retry', async () => {
+  it('says so while the mail server fails, and retries cost neither the last code nor the allowance', async () => {
+    const earlier = await codeFor('retry@example.com');
     server.mailbox.failing = true;
-    const { status, body } = await server.stranger.post('/auth/code', { email: 'retry@example.com' });
+    for (let retry = 0; retry < 6; retry++) {
+      const { status, body } = await server.stranger.post('/auth/code', { email: 'retry@example.com' });
+      assert.deepEqual([status, body.code], [503, 'mail_failed']);
+    }
     server.mailbox.failing = false;
-    assert.deepEqual([status, body.code], [503, 'mail_failed']);
-    assert.equal((await signIn('retry@example.com', await codeFor('retry@example.com'))).status, 200);
+    assert.equal((await signIn('retry@example.com', earlier)).status, 200);
+    for (let left = 4; left > 0; left--) {
+      assert.equal((await signIn('retry@example.com', await codeFor('retry@example.com'))).status, 200);
+    }
+    assert.equal((await server.stranger.post('/auth/code', { email: 'retry@example.com' })).status, 429);
+  });
+
+  it('ends the oldest sign-in, and its socket, when there is one too many', async () => {
+    const oldest = await server.member();
+    const socket = await oldest.connect();
+    server.clock.advance(MINUTE_MS);
+    for (let more = 1; more < SESSIONS_A_MEMBER; more++) await server.tokenFor(oldest.email);
+    assert.equal((await oldest.get('/me')).status, 200);
+    await server.tokenFor(oldest.email);
+    assert.equal((await oldest.get('/me')).status, 401);
+    await eventually(() => socket.disconnected);
   });
 
   it('refuses addresses that would smuggle a header or a second recipient', async () => {
