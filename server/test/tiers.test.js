@@ -3,6 +3,8 @@ import { afterEach, test } from 'node:test';
 
 import { DAY_MS, HOUR_MS } from '@tonight/rules/durations';
 
+import { runScript } from './support/commands.js';
+import { OPERATOR_TOKEN } from './support/members.js';
 import { freshPlace, kmNorthOf } from './support/places.js';
 import { serverForFile } from './support/server.js';
 import { EVENING } from './support/start.js';
@@ -20,6 +22,21 @@ test('under default settings nobody can grant themselves a tier', async () => {
   assert.equal((await ana.post('/billing/purchase', { tier: 'platinum' })).status, 403);
   assert.equal((await ana.post('/operator/entitlements', grant)).status, 401);
   assert.deepEqual(await ana.ok.get('/billing/entitlement'), { tier: 'silver', expiresAt: null, expired: null });
+});
+
+test('npm run grant gives and ends a tier, and names what stops it', async () => {
+  server.clock.set(new Date());
+  const ana = await server.member();
+  const env = { OPERATOR_TOKEN, PUBLIC_URL: '', PORT: new URL(server.url).port };
+  const grant = async (settings, ...args) => (await runScript('grant', { ...env, ...settings }, ...args)).output;
+  assert.match(await grant({}, ana.email.toUpperCase(), 'Gold', '30'), /is on gold until/);
+  assert.equal((await ana.ok.get('/me')).maxRadiusKm, 15);
+  assert.match(await grant({}, ana.email, 'silver', '0'), /is on silver\./);
+
+  assert.match(await grant({}, ana.email, 'gold'), /^Usage/);
+  assert.match(await grant({}, 'nobody@example.com', 'gold', '1'), /^Nobody has signed in/);
+  assert.match(await grant({ OPERATOR_TOKEN: 'wrong' }, ana.email, 'gold', '1'), /^That isn't the operator's token/);
+  assert.match(await grant({ PUBLIC_URL: 'no address' }, ana.email, 'gold', '1'), /^Tonight doesn't answer/);
 });
 
 test('the entitlement is the highest that has not expired, and names what ran out', async () => {
