@@ -1,11 +1,14 @@
 import { MINUTE_MS } from '@tonight/rules/durations';
 
 import { closeAccount, eraseClosedAccounts } from './accounts.js';
+import { meReply, readMe } from '../accounts/me.js';
 
 export default async function deletionRoutes(app) {
-  app.delete('/me', { config: { access: 'anyAccount' } }, async ({ member }) => {
+  const options = { config: { access: 'anyAccount' }, schema: { response: { 200: meReply } } };
+  app.delete('/me', options, async ({ member }) => {
+    const asItWas = await readMe(app, member.id);
     await closeAccount(app, member.id);
-    return {};
+    return asItWas;
   });
 
   app.jobs.every(MINUTE_MS, 'erase deleted accounts', () => eraseClosedAccounts(app));

@@ -35,7 +35,7 @@ const privacy = ({ oidcIssuer, mapboxToken, sentryDsn }) => ({
   ],
   'Who sees you': [
     'You are in no feed until you go on. While you are on, members who are also on, up to 50 km away, can see your first name, age, photos, bio, city, intents, note and rough distance. In Travel Mode they see your dates in place of a distance.',
-    'Your matches, your squads, and anyone who can see a plan that you host or have joined can open your profile even when you are off.',
+    'Your matches, and the people in your squads and plans, can open your profile even when you are off. Anyone who can see a plan that you host or have joined sees your first name and photo on it.',
     'Other members never see your email address, date of birth, position or preferences.',
     "Moderators see what was reported, the reporter's note, and the reported member's name, age, photo and earlier decisions. The reported member isn't told who sent a report.",
   ],

@@ -43,7 +43,7 @@ test('deleting hides the member, ends every sign-in and frees the address at onc
   const socket = await otherPhone.connect();
   await matchUp(ana, ben);
 
-  await ana.ok.delete('/me');
+  assert.equal((await ana.ok.delete('/me')).id, ana.id);
   assert.deepEqual(await ben.sees(), []);
   assert.equal((await ben.get(`/people/${ana.id}`)).status, 404);
   for (const phone of [ana, otherPhone]) assert.equal((await phone.get('/me')).status, 401);
