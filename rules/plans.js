@@ -4,7 +4,7 @@ export const PLAN_CATEGORIES = ['drinks', 'dinner', 'walk', 'music', 'activity',
 export const PLAN_LIMITS = { titleLength: 60, placeLength: 80, fewestSeats: 2, mostSeats: 20, daysAhead: 365 };
 export const PLAN_LASTS_MS = 3 * HOUR_MS;
 
-export const hasStarted = ({ startsAt }, now) => Number(now) >= new Date(startsAt).getTime();
+const hasStarted = ({ startsAt }, now) => Number(now) >= new Date(startsAt).getTime();
 export const isOver = (plan, now) => hasStarted(plan, now - PLAN_LASTS_MS);
 
 /** Worked out on every read, so that no job has to keep it true. */

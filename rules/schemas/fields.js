@@ -51,6 +51,9 @@ const degrees = (label, most) => {
 export const latitudeField = degrees('Latitude', 90);
 export const longitudeField = degrees('Longitude', 180);
 
+/** An optional part of a query string, where `?near=` means the same as leaving it out. */
+export const blankAsMissing = (field) => z.preprocess((value) => value || undefined, field.optional());
+
 const NEAR_HELP = 'Give near as "latitude,longitude".';
 /** A `lat,lon` in a query string. */
 export const nearField = z

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { DAY_MS } from '../durations.js';
 import { cityIdField, dateField } from './fields.js';
 
-export const LONGEST_TRIP_DAYS = 365;
+const LONGEST_TRIP_DAYS = 365;
 
 export const tripSchema = z
   .object({ cityId: cityIdField, from: dateField('The first day'), to: dateField('The last day') })

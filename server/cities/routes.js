@@ -1,10 +1,10 @@
 import { LIMITS } from '@tonight/rules/limits';
-import { latitudeField, longitudeField, nearField, typedText } from '@tonight/rules/schemas/fields';
+import { blankAsMissing, latitudeField, longitudeField, nearField, typedText } from '@tonight/rules/schemas/fields';
 import { z } from 'zod';
 
 import { loadGazetteer } from './gazetteer.js';
 
-export const cityReply = z.object({
+const cityReply = z.object({
   id: z.string(),
   name: z.string(),
   region: z.string(),
@@ -41,8 +41,8 @@ export default async function cityRoutes(app) {
       schema: {
         querystring: z.object({
           q: typedText({ label: 'A city', max: LIMITS.cityLength }).default(''),
-          near: nearField.optional(),
-          districts: z.stringbool({ error: 'Give districts as true or false.' }).optional(),
+          near: blankAsMissing(nearField),
+          districts: blankAsMissing(z.stringbool({ error: 'Give districts as true or false.' })),
         }),
         response: { 200: z.object({ cities: z.array(cityReply) }) },
       },

@@ -5,8 +5,8 @@ import { tierAt } from '@tonight/rules/tiers';
 
 import { createMatch, openMatch } from './matches.js';
 import { between, storedPingState } from './pairs.js';
-import { assertInGoodStanding } from '../accounts/access.js';
-import { afterCommit, inTransaction, lockMembers } from '../platform/database/transaction.js';
+import { asMember } from '../accounts/asMember.js';
+import { afterCommit } from '../platform/database/transaction.js';
 import { Refusal, notFound } from '../platform/refusal.js';
 import { listedMemberFor, notHidden, personView } from '../profiles/people.js';
 
@@ -24,10 +24,7 @@ async function announcePing(app, tx, fromId, toId) {
 export async function sendPing(app, fromId, toId) {
   const inReach = await app.feed.canPing(fromId, toId);
 
-  return inTransaction(app, async (tx) => {
-    // With both locked, crossing pings see each other, and a block can't slip in between.
-    await lockMembers(tx, [fromId, toId]);
-    await assertInGoodStanding(tx, fromId);
+  async function ping(tx) {
     if (!(await listedMemberFor(tx, fromId, toId))) throw notFound('person');
 
     const now = app.clock.now();
@@ -53,5 +50,7 @@ export async function sendPing(app, fromId, toId) {
     if (state === 'none') await announcePing(app, tx, fromId, toId);
     const match = state === 'received' ? await createMatch(app, tx, [fromId, toId]) : null;
     return { pingsLeft: pingsLeftOf(spent, tier), match };
-  });
+  }
+  // With both locked, crossing pings see each other, and a block can't slip in between.
+  return asMember(app, fromId, ping, toId);
 }

@@ -7,8 +7,8 @@ import { cubesAround } from './cubes.js';
 import { planRows, planView } from './planView.js';
 import { planIdsOf } from './visibility.js';
 import { loadGazetteer } from '../cities/gazetteer.js';
+import { knownCity } from '../cities/knownCity.js';
 import { PREPARED } from '../platform/database/prepared.js';
-import { knownCity } from '../travel/trips.js';
 
 const PAGE = 30;
 const MOST_OWN = 200;

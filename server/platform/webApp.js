@@ -7,7 +7,7 @@ import fastifyStatic from '@fastify/static';
 import { protectPages } from './headers.js';
 import { Refusal } from './refusal.js';
 
-export const WEB_BUILD = fileURLToPath(new URL('../../dist', import.meta.url));
+const WEB_BUILD = fileURLToPath(new URL('../../dist', import.meta.url));
 const OPEN = { config: { access: 'open', rateLimit: false }, schema: { hide: true } };
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 

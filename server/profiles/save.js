@@ -1,9 +1,8 @@
 import { nextNightEnd } from '@tonight/rules/night';
 
-import { assertInGoodStanding } from '../accounts/access.js';
+import { asMember } from '../accounts/asMember.js';
 import { loadGazetteer } from '../cities/gazetteer.js';
 import { keepOnlyPhotos } from '../photos/library.js';
-import { inTransaction, lockMembers } from '../platform/database/transaction.js';
 import { invalid } from '../platform/refusal.js';
 
 /** A new zone can bring 05:00 forward for a status that is on, but never extends it. */
@@ -25,10 +24,8 @@ export async function saveProfile(app, userId, { timezone, seeAges, ...fields },
     ...(seeAges !== undefined && { seeMinAge: seeAges?.min ?? null, seeMaxAge: seeAges?.max ?? null }),
   };
 
-  await inTransaction(app, async (tx) => {
+  await asMember(app, userId, async (tx) => {
     const now = app.clock.now();
-    await lockMembers(tx, [userId]);
-    await assertInGoodStanding(tx, userId);
     if (fields.photoKeys) await keepOnlyPhotos(tx, userId, fields.photoKeys, now);
     if (timezone) await changeZone(tx, userId, timezone, now);
     if (whole) {

@@ -5,8 +5,7 @@ import { clampRadius, tierAt } from '@tonight/rules/tiers';
 
 import { statusRows, statusView } from './statusView.js';
 import { switchOff } from './switchOff.js';
-import { assertInGoodStanding } from '../accounts/access.js';
-import { inTransaction, lockMembers } from '../platform/database/transaction.js';
+import { asMember } from '../accounts/asMember.js';
 import { invalid } from '../platform/refusal.js';
 import { settleLapsedTrip } from '../travel/lapse.js';
 
@@ -24,13 +23,11 @@ function changedColumns({ active, lat, lon, endsAt, radiusKm, note }, { account,
 }
 
 export async function changeStatus(app, userId, change) {
-  const status = await inTransaction(app, async (tx) => {
-    await lockMembers(tx, [userId]);
+  const status = await asMember(app, userId, async (tx) => {
     const now = app.clock.now();
     if (change.active !== false && change.endsAt && new Date(change.endsAt) <= now) {
       throw invalid('Pick an end time that is still to come.', 'endsAt');
     }
-    await assertInGoodStanding(tx, userId);
     let rows = await statusRows(tx, userId);
     if (now >= rows.trip?.lapsesAt) {
       await settleLapsedTrip(tx, userId, now);

@@ -31,6 +31,7 @@ test('search takes a rough position, and gives districts only when asked', async
   const member = await newcomer();
   const first = async (query) => (await member.ok.get(`/cities?${new URLSearchParams(query)}`)).cities[0];
   assert.equal((await first({ q: 'portland', near: '43.7,-70.3' })).region, 'Maine');
+  assert.equal((await first({ q: 'portland', near: '', districts: '' })).region, 'Oregon');
   assert.equal((await first({ q: 'brooklyn' })).name, 'New York City');
   assert.equal((await first({ q: 'brooklyn', districts: 'false' })).name, 'New York City');
   assert.equal((await first({ q: 'brooklyn', districts: 'true' })).name, 'Brooklyn');

@@ -4,23 +4,14 @@ import { endOfNight } from '@tonight/rules/night';
 import { TIERS, tierAt } from '@tonight/rules/tiers';
 
 import { settleLapsedTrip } from './lapse.js';
-import { assertInGoodStanding } from '../accounts/access.js';
-import { loadGazetteer } from '../cities/gazetteer.js';
-import { inTransaction, lockMembers } from '../platform/database/transaction.js';
+import { asMember } from '../accounts/asMember.js';
+import { knownCity } from '../cities/knownCity.js';
 import { Refusal, invalid } from '../platform/refusal.js';
 
 const FURTHEST_AHEAD_MS = 366 * DAY_MS;
 
-export async function knownCity(cityId) {
-  const city = (await loadGazetteer()).byId(cityId);
-  if (!city) throw invalid('Choose a city from the suggestions.', 'cityId');
-  return city;
-}
-
 async function changeTrip(app, userId, write) {
-  await inTransaction(app, async (tx) => {
-    await lockMembers(tx, [userId]);
-    await assertInGoodStanding(tx, userId);
+  await asMember(app, userId, async (tx) => {
     const now = app.clock.now();
     await settleLapsedTrip(tx, userId, now);
     await write(tx, now);

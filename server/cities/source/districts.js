@@ -14,7 +14,7 @@ const TOWNS_STAND_ALONE = new Set(['US', 'CA', 'BR']);
 export const isSection = ({ feature }) => feature === 'PPLX';
 
 /** About how far a town of this size stretches from its centre. */
-export const reachKm = ({ population }) => 0.25 * Math.sqrt(population / 1000);
+const reachKm = ({ population }) => 0.25 * Math.sqrt(population / 1000);
 
 const codesAgree = (a, b) => a.admin.every((code, level) => !code || !b.admin[level] || code === b.admin[level]);
 const sameRegion = (a, b) => !a.admin[0] || !b.admin[0] || a.admin[0] === b.admin[0];

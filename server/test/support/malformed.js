@@ -6,7 +6,7 @@ const asCursor = (value) =>
 const NO_ID = '00000000-0000-0000-0000-000000000000';
 
 /** Values that clients get wrong, and that databases and parsers choke on. */
-export const ODD_VALUES = [
+const ODD_VALUES = [
   ...[undefined, null, true, [], {}, [null], [[]], { toString: 1 }, nested(500)],
   ...[0, -1, 0.5, 1e-300, 2 ** 31, 2 ** 53, 1e308, -1e308, 90, -180],
   ...['', ' ', '\0', 'a\0b', '\ud800', '😀'.repeat(41), 'x'.repeat(5000), '%', '\\', "'", '__proto__', 'constructor'],
