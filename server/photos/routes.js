@@ -7,7 +7,7 @@ import { photoLink } from './links.js';
 import { uploadsOf } from '../platform/media/upload.js';
 
 const UPLOADS = { name: 'photos', max: 100, windowMs: DAY_MS, message: 'You can add up to 100 photos a day.' };
-const takePhoto = uploadsOf({ what: 'photo', maxBytes: LIMITS.photoBytes });
+const withUploadedPhoto = uploadsOf({ what: 'photo', maxBytes: LIMITS.photoBytes });
 const photoReply = z.object({ photoKey: z.string(), url: z.string() });
 
 export default async function photoRoutes(app) {
@@ -16,7 +16,7 @@ export default async function photoRoutes(app) {
 
   app.post('/media/photo', { config, schema: { response: { 200: photoReply } } }, async (request) => {
     await app.limit(UPLOADS, request.member.id);
-    return photoView(await takePhoto(request, (bytes) => storePhoto(app, request.member.id, bytes)));
+    return photoView(await withUploadedPhoto(request, (bytes) => storePhoto(app, request.member.id, bytes)));
   });
 
   app.get(
