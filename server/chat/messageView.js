@@ -17,7 +17,8 @@ export const messageReply = z.strictObject({
   state: z.enum(['sent', 'delivered']),
 });
 
-export function messageView(app, { id, clientId, chatId, senderId, type, body, durationS, state, ...row }) {
+export function messageView(app, row) {
+  const { id, clientId, chatId, senderId, type, body, durationS, state } = row;
   return {
     id,
     clientId,

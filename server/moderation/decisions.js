@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 const HISTORY_LENGTH = 20;
 
 export async function recordDecision(app, tx, decision) {
@@ -7,22 +9,11 @@ export async function recordDecision(app, tx, decision) {
     .execute();
 }
 
-/** The latest decisions about each of these members, newest first. */
-export function decisionsAbout(db, memberIds) {
-  const latest = (outer) =>
-    outer
-      .selectFrom('decisions')
-      .selectAll()
-      .whereRef('memberId', '=', 'users.id')
-      .orderBy('id', 'desc')
-      .limit(HISTORY_LENGTH)
-      .as('latest');
-  return db
-    .selectFrom('users')
-    .crossJoinLateral(latest)
-    .leftJoin('accounts as moderator', 'moderator.id', 'latest.moderatorId')
-    .select(['memberId', 'action', 'targetType', 'reason', 'decidedAt', 'moderator.email as moderator'])
-    .where('users.id', 'in', memberIds)
-    .orderBy('latest.id', 'desc')
-    .execute();
-}
+/** The latest decisions about a member, newest first, as a JSON array. `memberId` is `sql.ref` to a column. */
+export const decisionsAbout = (memberId) => sql`(
+  select coalesce(json_agg(json_build_object(
+    'action', action, 'targetType', target_type, 'reason', reason, 'decidedAt', epoch_ms(decided_at),
+    'moderator', (select email from accounts where accounts.id = moderator_id)
+  ) order by id desc), '[]')
+  from (select * from decisions where member_id = ${memberId} order by id desc limit ${sql.lit(HISTORY_LENGTH)}) latest
+)`;

@@ -1,9 +1,11 @@
 import { ageOn } from '@tonight/rules/age';
 import { localDate } from '@tonight/rules/night';
+import { sql } from 'kysely';
 import { z } from 'zod';
 
 import { decisionsAbout } from './decisions.js';
 import { thumbnailLink } from '../photos/links.js';
+import { preparedQuery } from '../platform/database/prepared.js';
 
 const optionalText = z.string().nullable();
 
@@ -29,28 +31,30 @@ const openReportCount = ({ selectFrom, fn }) =>
   selectFrom('reports')
     .select(fn.countAll().as('count'))
     .whereRef('accusedId', '=', 'users.id')
-    .where('state', '=', 'open')
+    .where('state', '=', sql.lit('open'))
     .as('openReports');
+
+const dossierRows = preparedQuery((db, { ids }) =>
+  db
+    .selectFrom('users')
+    .leftJoin('profiles', 'profiles.userId', 'users.id')
+    .select(['id', 'name', sql`photo_keys[1]`.as('photoKey'), 'birthDate', 'timezone', 'suspendedBy', openReportCount])
+    .select(decisionsAbout(sql.ref('users.id')).as('history'))
+    .where('id', '=', sql`any (${ids})`)
+    .where('deletedAt', 'is', null),
+);
 
 /** What a moderator is told about each of these members, by id. Deleted members are left out. */
 export async function dossiersOf(app, ids) {
-  if (!ids.length) return new Map();
-  const decisions = await decisionsAbout(app.db, ids);
-  const members = await app.db
-    .selectFrom('users')
-    .leftJoin('profiles', 'profiles.userId', 'users.id')
-    .select(['id', 'name', 'photoKeys', 'birthDate', 'timezone', 'suspendedBy', openReportCount])
-    .where('id', 'in', ids)
-    .where('deletedAt', 'is', null)
-    .execute();
-
-  const dossierOf = ({ photoKeys, birthDate, timezone, ...member }) => ({
-    ...member,
-    age: ageOn(birthDate, localDate(app.clock.now(), timezone)),
-    photoUrl: photoKeys && thumbnailLink(app, photoKeys[0]),
-    history: decisions
-      .filter(({ memberId }) => memberId === member.id)
-      .map(({ memberId, decidedAt, ...decision }) => ({ ...decision, decidedAt: decidedAt.toISOString() })),
+  const now = app.clock.now();
+  const dossierOf = ({ id, name, photoKey, birthDate, timezone, suspendedBy, openReports, history }) => ({
+    id,
+    name,
+    suspendedBy,
+    openReports,
+    age: ageOn(birthDate, localDate(now, timezone)),
+    photoUrl: photoKey && thumbnailLink(app, photoKey, now),
+    history: history.map((decision) => ({ ...decision, decidedAt: new Date(decision.decidedAt).toISOString() })),
   });
-  return new Map(members.map((member) => [member.id, dossierOf(member)]));
+  return new Map((await dossierRows(app.db, { ids })).map((member) => [member.id, dossierOf(member)]));
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { dossierReply, dossiersOf } from './dossiers.js';
 import { photoLink } from '../photos/links.js';
-import { readPage } from '../safety/paging.js';
+import { pagedQuery } from '../safety/paging.js';
 import { videoLink } from '../videos/links.js';
 
 export const reportReply = z.object({
@@ -22,9 +22,20 @@ export const reportReply = z.object({
   accused: dossierReply.nullable(),
 });
 
-// Oldest first, with every ordinary report pushed past any real date.
-const QUEUE_PLACE = sql`epoch_ms(reports.created_at)
-  + case when reason = 'underage' or suspended_at is not null then 0 else 1e14 end`;
+const MOST_URGENT_FIRST = { place: sql.ref('queuePlace'), idColumn: 'id', direction: 'asc' };
+const LATEST_FIRST = { place: sql`epoch_ms(suspended_at)`, idColumn: 'id', direction: 'desc' };
+
+const queuePage = pagedQuery(MOST_URGENT_FIRST, (db, { moderatorId }) =>
+  db
+    .selectFrom('reports')
+    .select(['id', 'accusedId', 'targetType', 'targetId', 'reason', 'note', 'evidence', 'createdAt'])
+    .where('state', '=', sql.lit('open'))
+    .where('accusedId', 'is distinct from', moderatorId),
+);
+
+const suspendedPage = pagedQuery(LATEST_FIRST, (db) =>
+  db.selectFrom('users').select('id').where('suspendedAt', 'is not', null),
+);
 
 function evidenceView(app, { photoKeys = [], videoKey, durationS = null, ...fields }) {
   return {
@@ -37,21 +48,18 @@ function evidenceView(app, { photoKeys = [], videoKey, durationS = null, ...fiel
 
 /** Reports about the moderator who asks are left for another moderator. */
 export async function openReports(app, moderatorId, cursor) {
-  const query = app.db
-    .selectFrom('reports')
-    .leftJoin('users', 'users.id', 'reports.accusedId')
-    .select(['reports.id', 'accusedId', 'targetType', 'targetId', 'reason', 'note', 'evidence', 'reports.createdAt'])
-    .where('state', '=', 'open')
-    .where('accusedId', 'is distinct from', moderatorId);
-  const order = { place: QUEUE_PLACE, idColumn: 'reports.id', direction: 'asc' };
-  const { rows, nextCursor } = await readPage(query, { ...order, cursor });
+  const { rows, nextCursor } = await queuePage(app.db, { moderatorId, cursor });
   const dossiers = await dossiersOf(
     app,
     rows.flatMap(({ accusedId }) => accusedId ?? []),
   );
 
-  const reports = rows.map(({ cursor, accusedId, evidence, createdAt, ...report }) => ({
-    ...report,
+  const reports = rows.map(({ id, targetType, targetId, reason, note, accusedId, evidence, createdAt }) => ({
+    id,
+    targetType,
+    targetId,
+    reason,
+    note,
     createdAt: createdAt.toISOString(),
     evidence: evidenceView(app, evidence),
     accused: dossiers.get(accusedId) ?? null,
@@ -60,9 +68,7 @@ export async function openReports(app, moderatorId, cursor) {
 }
 
 export async function suspendedMembers(app, cursor) {
-  const query = app.db.selectFrom('users').select('id').where('suspendedAt', 'is not', null);
-  const order = { place: sql`epoch_ms(suspended_at)`, idColumn: 'id', direction: 'desc' };
-  const { rows, nextCursor } = await readPage(query, { ...order, cursor });
+  const { rows, nextCursor } = await suspendedPage(app.db, { cursor });
   const dossiers = await dossiersOf(
     app,
     rows.map(({ id }) => id),

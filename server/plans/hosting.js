@@ -1,5 +1,6 @@
+import { spacePoint } from '@tonight/rules/grid';
+
 import { announcePlan } from './announce.js';
-import { spaceColumns } from './cubes.js';
 import { checkedStart } from './placeTime.js';
 import { readPlan } from './planView.js';
 import { closedPlan, takeSeat, withPlan } from './seats.js';
@@ -11,7 +12,7 @@ import { Refusal } from '../platform/refusal.js';
 async function planColumns(app, { startsAt, localStart, ...details }, before) {
   const timezone = (await loadGazetteer()).zoneAt(details);
   const start = checkedStart({ startsAt, localStart }, { timezone, now: app.clock.now(), before });
-  return { ...details, ...spaceColumns(details), timezone, startsAt: start };
+  return { ...details, ...spacePoint(details), timezone, startsAt: start };
 }
 
 function withHostedPlan(app, userId, planId, work) {

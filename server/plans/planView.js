@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 
 import { plansShownTo } from './visibility.js';
+import { preparedQuery } from '../platform/database/prepared.js';
 import { notFound } from '../platform/refusal.js';
 import { personReply, personView } from '../profiles/people.js';
 
@@ -25,31 +26,35 @@ export const planReply = z.strictObject({
   attendees: z.array(personReply),
 });
 
-/** The plans that a viewer may see, each with its `seats`. */
-export function planRows(db, viewerId) {
-  return plansShownTo(db, viewerId)
-    .selectAll('plan')
-    .select(sql`(select seats from plan_seats(plan.id, hidden.people))`.as('seats'));
-}
-
 export function planView(app, viewerId, row) {
-  const { id, title, category, placeName, lat, lon, timezone, capacity, hostId, seats } = row;
+  const { id, title, category, placeName, lat, lon, timezone, capacity, hostId, startsAt, cancelled, seats } = row;
   const attendees = seats.filter(Boolean).map((person) => personView(app, person));
   const spotsLeft = capacity - seats.length;
   const seated = attendees.some((person) => person.id === viewerId);
   return {
-    ...{ id, title, category, placeName, lat, lon, timezone, capacity, spotsLeft, attendees },
-    startsAt: row.startsAt.toISOString(),
-    localStart: wallClockAt(row.startsAt, timezone),
-    state: planStateAt({ ...row, spotsLeft }, app.clock.now()),
+    id,
+    title,
+    category,
+    placeName,
+    lat,
+    lon,
+    timezone,
+    capacity,
+    spotsLeft,
+    attendees,
+    startsAt: startsAt.toISOString(),
+    localStart: wallClockAt(startsAt, timezone),
+    state: planStateAt({ cancelled, startsAt, spotsLeft }, app.clock.now()),
     role: hostId === viewerId ? 'host' : seated ? 'guest' : null,
     host: attendees.find((person) => person.id === hostId),
   };
 }
 
+const planById = preparedQuery((db, { viewerId, id }) => plansShownTo(db, viewerId, sql`(select ${id}::uuid)`));
+
 /** Throws the same 404 for a plan that is hidden as for none. */
 export async function requirePlan(db, viewerId, id) {
-  const row = await planRows(db, viewerId).where('id', '=', id).executeTakeFirst();
+  const [row] = await planById(db, { viewerId, id });
   if (!row) throw notFound('plan');
   return row;
 }

@@ -26,11 +26,9 @@ export function guardPlans(app) {
   const notOver = (plans) => plans.where('startsAt', '>', overBefore(app.clock.now()));
 
   function sharedPlans(db, viewerId, otherId) {
-    return notOver(plansShownTo(db, viewerId))
-      .select('title')
+    const shared = planIdsOf(db, viewerId).intersect(planIdsOf(db, otherId));
+    return notOver(plansShownTo(db, viewerId, shared))
       .where('cancelled', '=', false)
-      .where('id', 'in', planIdsOf(db, viewerId))
-      .where('id', 'in', planIdsOf(db, otherId))
       .execute();
   }
   async function unseat(tx, guestId, planIds) {

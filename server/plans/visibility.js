@@ -1,9 +1,26 @@
 import { sql } from 'kysely';
 
-/** The plans that a viewer may see, named `plan`. The rule itself is the database's `shown_plans`. */
-export function plansShownTo(db, viewerId) {
-  const hidden = sql`hidden_in_plans(${viewerId})`.as('hidden');
-  return db.selectFrom([hidden, sql`shown_plans(hidden.people, hidden.plan_ids)`.as('plan')]);
-}
+const COLUMNS = [
+  'id',
+  'hostId',
+  'title',
+  'category',
+  'placeName',
+  'lat',
+  'lon',
+  'timezone',
+  'startsAt',
+  'capacity',
+  'cancelled',
+  'seats',
+];
+
+/** What one of the database's plan functions returns, as plain rows. */
+export const rowsOf = (db, call) =>
+  db.selectFrom(sql`(select (plan).*, seats from ${call})`.as('plan')).select(COLUMNS);
+
+/** Those of a subquery's plan ids that a viewer may see, in its order. The rule itself is the database's `shown_plans`. */
+export const plansShownTo = (db, viewerId, ids, most = null) =>
+  rowsOf(db, sql`shown_plans(${viewerId}, array${ids}, ${most})`);
 
 export const planIdsOf = (db, userId) => db.selectFrom('planMembers').select('planId').where('userId', '=', userId);

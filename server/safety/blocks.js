@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { readPage } from './paging.js';
+import { pagedQuery } from './paging.js';
 import { afterCommit, inTransaction, lockMembers } from '../platform/database/transaction.js';
 import { invalid, notFound } from '../platform/refusal.js';
 import { personView } from '../profiles/people.js';
@@ -33,13 +33,18 @@ export async function liftBlock(app, blockerId, blockedId) {
     .execute();
 }
 
-export async function blockedBy(app, blockerId, cursor) {
-  const query = app.db
+const LATEST_FIRST = { place: sql`epoch_ms(created_at)`, idColumn: 'blockedId', direction: 'desc' };
+
+const blockedPage = pagedQuery(LATEST_FIRST, (db, { blockerId }) =>
+  db
     .selectFrom('blocks')
     .innerJoin('listedMembers', 'listedMembers.id', 'blocks.blockedId')
     .select(['id', 'name', 'photoKeys'])
-    .where('blockerId', '=', blockerId);
-  const order = { place: sql`epoch_ms(created_at)`, idColumn: 'id', direction: 'desc' };
-  const { rows, nextCursor } = await readPage(query, { ...order, cursor });
+    .where('blockerId', '=', blockerId)
+    .where('createdAt', '>', sql.lit('epoch')),
+);
+
+export async function blockedBy(app, blockerId, cursor) {
+  const { rows, nextCursor } = await blockedPage(app.db, { blockerId, cursor });
   return { people: rows.map((row) => personView(app, row)), nextCursor };
 }

@@ -1,6 +1,10 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 
+import { preparedQuery } from '../platform/database/prepared.js';
+
+export const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+
 const PAGE_LENGTH = 100;
 const CURSOR_HELP = "That cursor isn't valid. Start again from the first page.";
 
@@ -13,23 +17,33 @@ export const pageQuery = z.object({
 
 export const pageReply = (name, item) => z.object({ [name]: z.array(item), nextCursor: z.string().nullable() });
 
-/** One page of `query`, ordered by `place`, an SQL whole number, and then by the uuid in `idColumn`. */
-export async function readPage(query, { place, idColumn, direction, cursor }) {
-  const id = sql.ref(idColumn);
-  const [lastPlace, lastId] = cursor?.split('_') ?? [];
-  const found = await query
-    .select(sql`(${place})::bigint || '_' || ${id}`.as('cursor'))
-    .$if(Boolean(cursor), (rest) =>
-      rest.where(
-        sql`((${place})::bigint, ${id})`,
+const FROM_THE_TOP = { asc: [-Number.MAX_SAFE_INTEGER, LAST_ID], desc: [Number.MAX_SAFE_INTEGER, LAST_ID] };
+
+/**
+ * A `preparedQuery` that gives one page and takes a `cursor` among its values. The order is `place`, an SQL whole
+ * number, and then the uuid in `idColumn`; an index on the two lets a page stop as soon as it is full.
+ */
+export function pagedQuery({ place, idColumn, direction }, build) {
+  const [position, id] = [sql`(${place})::bigint`, sql.ref(idColumn)];
+  const read = preparedQuery((db, slots) =>
+    build(db, slots)
+      .select(position.as('place'))
+      .where(
+        sql`(${position}, ${id})`,
         direction === 'asc' ? '>' : '<',
-        sql`(${lastPlace}::bigint, ${lastId}::uuid)`,
-      ),
-    )
-    .orderBy(place, direction)
-    .orderBy(id, direction)
-    .limit(PAGE_LENGTH + 1)
-    .execute();
-  const rows = found.slice(0, PAGE_LENGTH);
-  return { rows, nextCursor: found.length > PAGE_LENGTH ? rows.at(-1).cursor : null };
+        sql`(${slots.lastPlace}::bigint, ${slots.lastId}::uuid)`,
+      )
+      .orderBy(position, direction)
+      .orderBy(id, direction)
+      .limit(sql.lit(PAGE_LENGTH + 1)),
+  );
+  return async (db, { cursor, ...values }) => {
+    const [lastPlace, lastId] = cursor?.split('_') ?? FROM_THE_TOP[direction];
+    const found = await read(db, { ...values, lastPlace, lastId });
+    const last = found[PAGE_LENGTH - 1];
+    return {
+      rows: found.slice(0, PAGE_LENGTH),
+      nextCursor: found.length > PAGE_LENGTH ? `${last.place}_${last.id}` : null,
+    };
+  };
 }

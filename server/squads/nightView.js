@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 
-import { memberIdsOf, noBlockBetween, openTo, partyOfOne, shownPerson } from './visibility.js';
-import { chatsOpenTo } from '../chat/visibility.js';
+import { joinedSeats, memberIdsOf, noBlockBetween, openTo, partyOfOne, shownPerson } from './visibility.js';
+import { chatOpenTo } from '../chat/visibility.js';
+import { preparedQuery } from '../platform/database/prepared.js';
 import { personReply, personView } from '../profiles/people.js';
 
 const MOST_LISTED = 100;
@@ -20,10 +21,10 @@ const nights = (db) =>
   db
     .selectFrom('squadNights as night')
     .innerJoin('squads as inviting', 'inviting.id', 'night.squadId')
-    .selectAll('night')
+    .select(['night.id', 'night.squadId', 'night.fromId', 'night.toUserId', 'night.toSquadId', 'night.chatId'])
     .select('inviting.name as squadName')
     .orderBy('night.createdAt', 'desc')
-    .limit(MOST_LISTED);
+    .limit(sql.lit(MOST_LISTED));
 
 const withPerson = (query, column) =>
   query
@@ -51,10 +52,14 @@ export function nightsSent(db, viewerId) {
     .where(sql`(${shownPerson(viewerId, sql.ref('night.toUserId'))} or ${openTo(db, viewerId)})`);
 }
 
+/** A seat in a night's chat comes through a squad or an invitation, so the viewer's other chats need not be read. */
 export function nightsOpen(db, viewerId) {
+  const own = sql`array${joinedSeats(db).select('seat.squadId').where('seat.userId', '=', viewerId)}`;
   return nights(db)
-    .innerJoin(chatsOpenTo(db, viewerId).select(['id', 'title']).as('opened'), 'opened.id', 'night.chatId')
-    .select('opened.title');
+    .crossJoinLateral(chatOpenTo(db, viewerId, sql.ref('night.chatId')).as('opened'))
+    .select('opened.title')
+    .where('night.chatId', 'is not', null)
+    .where(sql`(night.to_user_id = ${viewerId} or night.squad_id = any (${own}) or night.to_squad_id = any (${own}))`);
 }
 
 export function nightView(app, state, night) {
@@ -64,9 +69,12 @@ export function nightView(app, state, night) {
   return { id, state, title: title ?? pending, person, chatId, mayBringSquad: state === 'received' && !toSquadId };
 }
 
+const LISTS = Object.entries({ received: nightsReceived, open: nightsOpen, sent: nightsSent }).map(([state, query]) => [
+  state,
+  preparedQuery((db, { viewerId }) => query(db, viewerId)),
+]);
+
 export async function listNights(app, viewerId) {
-  const lists = Object.entries({ received: nightsReceived, open: nightsOpen, sent: nightsSent });
-  const read = async ([state, query]) =>
-    (await query(app.db, viewerId).execute()).map((row) => nightView(app, state, row));
-  return (await Promise.all(lists.map(read))).flat();
+  const read = async ([state, rowsOf]) => (await rowsOf(app.db, { viewerId })).map((row) => nightView(app, state, row));
+  return (await Promise.all(LISTS.map(read))).flat();
 }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 
 import { openTo } from './visibility.js';
+import { preparedQuery } from '../platform/database/prepared.js';
 import { notFound } from '../platform/refusal.js';
 import { notHidden, personReply, personView } from '../profiles/people.js';
 
@@ -30,7 +31,7 @@ function squadRows(db, viewerId, now) {
   return db
     .selectFrom('squads as squad')
     .innerJoin('squadMembers as own', 'own.squadId', 'squad.id')
-    .selectAll('squad')
+    .select(['squad.id', 'squad.name', 'ownerId', 'inviteCode', 'chatId'])
     .select(['own.state as ownState', members.as('members')])
     .where('own.userId', '=', viewerId)
     .where(sql`(own.state <> 'invited' or ${openTo(db, viewerId)})`);
@@ -44,26 +45,29 @@ function squadView(app, viewerId, { id, name, ownerId, inviteCode, chatId, ownSt
     role: invited ? 'invited' : ownerId === viewerId ? 'owner' : 'member',
     inviteCode: invited ? null : inviteCode,
     chatId: invited ? null : chatId,
-    members: members.map((member) => ({
-      ...personView(app, member),
-      state: member.state,
-      owner: member.id === ownerId,
-    })),
+    members: members.map((member) =>
+      Object.assign(personView(app, member), { state: member.state, owner: member.id === ownerId }),
+    ),
   };
 }
 
+const squadById = preparedQuery((db, { viewerId, now, id }) => squadRows(db, viewerId, now).where('squad.id', '=', id));
+
+const listedRows = preparedQuery((db, { viewerId, now }) =>
+  squadRows(db, viewerId, now)
+    .orderBy(sql`own.state = 'invited'`)
+    .orderBy('own.joinedAt', 'desc')
+    .limit(sql.lit(MOST_LISTED)),
+);
+
 /** Throws the same 404 for a squad that is hidden as for none. */
 export async function readSquad(app, db, viewerId, id) {
-  const row = await squadRows(db, viewerId, app.clock.now()).where('squad.id', '=', id).executeTakeFirst();
+  const [row] = await squadById(db, { viewerId, now: app.clock.now(), id });
   if (!row) throw notFound('squad');
   return squadView(app, viewerId, row);
 }
 
 export async function listSquads(app, viewerId) {
-  const rows = await squadRows(app.db, viewerId, app.clock.now())
-    .orderBy(sql`own.state = 'invited'`)
-    .orderBy('own.joinedAt', 'desc')
-    .limit(MOST_LISTED)
-    .execute();
+  const rows = await listedRows(app.db, { viewerId, now: app.clock.now() });
   return rows.map((row) => squadView(app, viewerId, row));
 }

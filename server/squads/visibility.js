@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { notHidden } from '../profiles/people.js';
 
 /** Seats of those who have accepted. */
-export const joinedSeats = (db) => db.selectFrom('squadMembers as seat').where('seat.state', '<>', 'invited');
+export const joinedSeats = (db) => db.selectFrom('squadMembers as seat').where('seat.state', '<>', sql.lit('invited'));
 
 /** A subquery of a squad's members. `squadId` may be `sql.ref` to a column. */
 export const memberIdsOf = (db, squadId) => joinedSeats(db).select('seat.userId').where('seat.squadId', '=', squadId);

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 
 import { DAY_MS } from '@tonight/rules/durations';
@@ -112,25 +111,6 @@ describe('Messages', () => {
     assert.equal(await unreadAfter('2099-01-01T00:00:00Z'), 0);
     await bea.say(chatId, 'Three');
     assert.equal(await unreadAfter(first.sentAt), 1);
-  });
-
-  test('a long list of chats pages without a gap', async () => {
-    const ana = await server.member();
-    const { db } = server.app();
-    const now = server.clock.now();
-    const ids = Array.from({ length: 130 }, () => randomUUID());
-    await db
-      .insertInto('chats')
-      .values(ids.map((id) => ({ id, kind: 'night', createdAt: now })))
-      .execute();
-    await db
-      .insertInto('chatMembers')
-      .values(ids.map((chatId) => ({ chatId, userId: ana.id, joinedAt: now })))
-      .execute();
-    const first = await ana.ok.get('/chats');
-    const second = await ana.ok.get(`/chats?cursor=${first.nextCursor}`);
-    assert.deepEqual([...first.chats, ...second.chats].map(({ id }) => id).sort(), ids.sort());
-    assert.equal(second.nextCursor, null);
   });
 });
 

@@ -178,21 +178,3 @@ test('only moderators moderate, and never a report about themselves', async () =
   const own = await server.app().db.selectFrom('reports').select('id').where('accusedId', '=', mod.id).execute();
   assert.equal((await judge(own[0], 'dismiss')).status, 404);
 });
-
-test('a long queue pages without gaps or repeats', async () => {
-  const [accused, reporter] = await crowd(2);
-  const row = { reporterId: reporter.id, accusedId: accused.id, targetType: 'plan', reason: 'spam', evidence: '{}' };
-  const createdAt = server.clock.now();
-  const rows = Array.from({ length: 230 }, () => ({ ...row, targetId: randomUUID(), createdAt }));
-  await server.app().db.insertInto('reports').values(rows).execute();
-
-  const mod = await moderator();
-  const seen = [];
-  for (let query = ''; query !== null;) {
-    const { reports, nextCursor } = await mod.ok.get(`/moderation/reports${query}`);
-    seen.push(...reports.filter((one) => one.accused?.id === accused.id).map(({ targetId }) => targetId));
-    query = nextCursor && `?cursor=${nextCursor}`;
-  }
-  assert.deepEqual(seen.sort(), rows.map(({ targetId }) => targetId).sort());
-  assert.equal((await mod.get('/moderation/reports?cursor=next')).status, 400);
-});

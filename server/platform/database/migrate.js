@@ -13,8 +13,10 @@ async function getMigrations() {
   return Object.fromEntries(files.map((file) => [file, { up: run(file) }]));
 }
 
+export const migratorFor = (db) => new Migrator({ db, provider: { getMigrations } });
+
 /** Kysely holds a lock while it migrates, so processes may start together. */
 export async function migrate(db) {
-  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  const { error } = await migratorFor(db).migrateToLatest();
   if (error) throw error;
 }

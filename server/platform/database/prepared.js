@@ -8,6 +8,23 @@ const MARK = '/* prepared */';
 /** For `modifyEnd` on a query of fixed text and named columns that takes longer to plan than to run. Each connection keeps its plan. */
 export const PREPARED = sql.raw(MARK);
 
+const slots = new Proxy({}, { get: (_, name) => Symbol(name) });
+
+/**
+ * Also builds the text only once, which can cost more than running it. `build(db, slots)` gets a stand-in for each
+ * named value, so it can't look at one. The result takes `(db, values)` and gives the rows.
+ */
+export function preparedQuery(build) {
+  let compiled;
+  return async (db, values) => {
+    compiled ??= build(db, slots).modifyEnd(PREPARED).compile();
+    const parameters = compiled.parameters.map((value) =>
+      typeof value === 'symbol' ? values[value.description] : value,
+    );
+    return (await db.executeQuery({ ...compiled, parameters })).rows;
+  };
+}
+
 /** Kysely never names a statement, and a name is what makes node-postgres prepare one. */
 export class PreparingClient extends pg.Client {
   query(query, ...rest) {

@@ -26,3 +26,7 @@ export const membersNamed = (server, names, options) =>
   Promise.all(names.split(' ').map((name) => server.member({ name, ...options })));
 
 export const namesOf = (people) => people.map(({ firstName }) => firstName);
+
+export const plansNear = (member, { lat, lon }, query = '') => member.ok.get(`/plans?near=${lat},${lon}&${query}`);
+export const titlesNear = async (...request) => (await plansNear(...request)).plans.map(({ title }) => title);
+export const statusOf = async (reply) => (await reply).status;
