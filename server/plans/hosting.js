@@ -4,9 +4,8 @@ import { announcePlan } from './announce.js';
 import { checkedStart } from './placeTime.js';
 import { readPlan } from './planView.js';
 import { closedPlan, takeSeat, withPlan } from './seats.js';
-import { assertInGoodStanding } from '../accounts/access.js';
+import { asMember } from '../accounts/asMember.js';
 import { loadGazetteer } from '../cities/gazetteer.js';
-import { inTransaction, lockMembers } from '../platform/database/transaction.js';
 import { Refusal } from '../platform/refusal.js';
 
 async function planColumns(app, { startsAt, localStart, ...details }, before) {
@@ -26,9 +25,7 @@ function withHostedPlan(app, userId, planId, work) {
 
 export async function postPlan(app, hostId, details) {
   const columns = await planColumns(app, details);
-  return inTransaction(app, async (tx) => {
-    await lockMembers(tx, [hostId]);
-    await assertInGoodStanding(tx, hostId);
+  return asMember(app, hostId, async (tx) => {
     const { id } = await tx
       .insertInto('plans')
       .values({ ...columns, hostId, createdAt: app.clock.now() })

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@tonight/rules/durations';
-import { cityIdField, idField, nearField, radiusQueryField } from '@tonight/rules/schemas/fields';
+import { blankAsMissing, cityIdField, idField, nearField, radiusQueryField } from '@tonight/rules/schemas/fields';
 import { categoryField, planSchema } from '@tonight/rules/schemas/plans';
 import { z } from 'zod';
 
@@ -21,15 +21,13 @@ const cursorField = z.templateLiteral([z.string().regex(/\d{1,14}/), '_', z.guid
   const [ms, id] = cursor.split('_');
   return { startsAt: new Date(Number(ms)), id };
 });
-const listQuery = z
-  .object({
-    radiusKm: radiusQueryField,
-    category: categoryField,
-    near: nearField,
-    cityId: cityIdField,
-    cursor: cursorField,
-  })
-  .partial();
+const listQuery = z.object({
+  radiusKm: blankAsMissing(radiusQueryField),
+  category: blankAsMissing(categoryField),
+  near: blankAsMissing(nearField),
+  cityId: blankAsMissing(cityIdField),
+  cursor: blankAsMissing(cursorField),
+});
 const plansReply = z.object({ plans: z.array(planReply) });
 const listReply = plansReply.extend({
   radiusKm: z.int(),

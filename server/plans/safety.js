@@ -1,10 +1,10 @@
 import { announcePlan } from './announce.js';
-import { isFirstToBlock } from './firstToBlock.js';
 import { callOff } from './hosting.js';
 import { overBefore } from './list.js';
 import { freeSeats } from './seats.js';
 import { planIdsOf, plansShownTo } from './visibility.js';
 import { afterCommit } from '../platform/database/transaction.js';
+import { isFirstToBlock } from '../safety/firstToBlock.js';
 
 const hostedBy = (db, hostId) => db.selectFrom('plans').select('id').where('hostId', '=', hostId);
 

@@ -3,8 +3,7 @@ import { joinObstacle } from '@tonight/rules/plans';
 
 import { announcePlan } from './announce.js';
 import { planView, readPlan, requirePlan } from './planView.js';
-import { assertInGoodStanding } from '../accounts/access.js';
-import { inTransaction, lockMembers } from '../platform/database/transaction.js';
+import { asMember } from '../accounts/asMember.js';
 import { Refusal } from '../platform/refusal.js';
 
 const OBSTACLES = {
@@ -21,9 +20,7 @@ export const closedPlan = (obstacle) => new Refusal(409, `plan_${obstacle}`, OBS
  * and the plan's against other changes of seats; both are held before the plan is read.
  */
 export function withPlan(app, userId, planId, work) {
-  return inTransaction(app, async (tx) => {
-    await lockMembers(tx, [userId]);
-    await assertInGoodStanding(tx, userId);
+  return asMember(app, userId, async (tx) => {
     await tx.selectFrom('plans').select('id').where('id', '=', planId).forNoKeyUpdate().execute();
     const row = await requirePlan(tx, userId, planId);
     return work(tx, planView(app, userId, row), row);

@@ -1,3 +1,4 @@
+import { blankAsMissing } from '@tonight/rules/schemas/fields';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
@@ -9,10 +10,9 @@ const PAGE_LENGTH = 100;
 const CURSOR_HELP = "That cursor isn't valid. Start again from the first page.";
 
 export const pageQuery = z.object({
-  cursor: z
-    .string({ error: CURSOR_HELP })
-    .regex(/^\d{1,16}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, CURSOR_HELP)
-    .optional(),
+  cursor: blankAsMissing(
+    z.string({ error: CURSOR_HELP }).regex(/^\d{1,16}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, CURSOR_HELP),
+  ),
 });
 
 export const pageReply = (name, item) => z.object({ [name]: z.array(item), nextCursor: z.string().nullable() });

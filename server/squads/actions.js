@@ -5,10 +5,10 @@ import { replaceCode, squadOfCode, unusedCode } from './codes.js';
 import { admit, assertRoomFor, dismiss, lockSquads } from './seats.js';
 import { readSquad } from './squadView.js';
 import { joinedSeats } from './visibility.js';
-import { assertInGoodStanding } from '../accounts/access.js';
+import { asMember } from '../accounts/asMember.js';
 import { createChat } from '../chat/createChat.js';
 import { openMatch } from '../pings/matches.js';
-import { afterCommit, inTransaction, lockMembers } from '../platform/database/transaction.js';
+import { afterCommit } from '../platform/database/transaction.js';
 import { Refusal, invalid, notFound } from '../platform/refusal.js';
 import { listedMemberFor } from '../profiles/people.js';
 
@@ -17,15 +17,6 @@ const ROLE_REFUSALS = {
   owner: new Refusal(403, 'not_owner', "Only the squad's owner can do that."),
 };
 const RANKS = ['invited', 'member', 'owner'];
-
-/** A transaction for a member in good standing. Their lock, and that of `alsoLock`, orders it against blocks. */
-export function asMember(app, userId, work, alsoLock = userId) {
-  return inTransaction(app, async (tx) => {
-    await lockMembers(tx, [userId, alsoLock]);
-    await assertInGoodStanding(tx, userId);
-    return work(tx);
-  });
-}
 
 /** Locks a squad in which the member holds at least `role`. Gives its row, with their own role. */
 export async function lockedSquad(app, tx, userId, squadId, role) {

@@ -1,9 +1,10 @@
-import { asMember, assertMatched, lockedSquad } from './actions.js';
+import { assertMatched, lockedSquad } from './actions.js';
 import { tellSquadsChanged } from './announce.js';
 import { squadOfCode } from './codes.js';
 import { nightView, nightsOpen, nightsReceived, nightsSent } from './nightView.js';
 import { dropNight, lockSquads } from './seats.js';
 import { memberIdsOf, noBlockBetween, partyOfOne } from './visibility.js';
+import { asMember } from '../accounts/asMember.js';
 import { createChat } from '../chat/createChat.js';
 import { announceChat, currentSeats, removeChatMember } from '../chat/membership.js';
 import { lockMembers } from '../platform/database/transaction.js';

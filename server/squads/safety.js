@@ -1,7 +1,7 @@
 import { announceSquad, tellSquadsChanged } from './announce.js';
 import { dismiss, dropNight, lockSquads } from './seats.js';
 import { currentSeats } from '../chat/membership.js';
-import { isFirstToBlock } from '../plans/firstToBlock.js';
+import { isFirstToBlock } from '../safety/firstToBlock.js';
 
 const squadIdsOf = (db, userId) => db.selectFrom('squadMembers').select('squadId').where('userId', '=', userId);
 const pairIn =

@@ -159,5 +159,6 @@ test("a long queue pages without gaps or repeats, and a report's place follows i
   await once.ok.delete('/me');
   await server.app().jobs.run('erase deleted accounts');
   assert.deepEqual(await queue(), [...olderIds, newer.id], 'an erased member is no longer suspended');
+  assert.equal((await mod.ok.get('/moderation/reports?cursor=')).reports[0].id, olderIds[0]);
   assert.equal((await mod.get('/moderation/reports?cursor=next')).status, 400);
 });

@@ -68,6 +68,7 @@ test("centres on a trip, else the request, else the profile's city, else nowhere
   assert.deepEqual(await found(`cityId=${oslo.id}`), ['city', true]);
   await ana.ok.patch('/profile', { city: 'Oslo', cityId: oslo.id });
   assert.deepEqual(await found(''), ['city', true]);
+  assert.deepEqual(await found('radiusKm=&category=&near=&cityId=&cursor='), ['city', true]);
   assert.deepEqual(await found('near=1,1'), ['position', false]);
   await ana.ok.put('/travel', { cityId: oslo.id, from: '2027-01-08', to: '2027-01-09' });
   assert.deepEqual(await found('near=1,1'), ['trip', true]);
