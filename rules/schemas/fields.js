@@ -41,8 +41,11 @@ export const zoneField = z.string({ error: ZONE_HELP }).max(64, ZONE_HELP).refin
 
 export const dateField = (label) => z.iso.date({ error: `${label} must be a real date, as YYYY-MM-DD.` });
 
-export const instantField = (label) =>
-  z.iso.datetime({ offset: true, error: `${label} must be a date and time, like 2027-01-06T23:30:00Z.` });
+export function instantField(label) {
+  const options = { offset: true, error: `${label} must be a date and time, like 2027-01-06T23:30:00Z.` };
+  // ISO 8601 lets the seconds be left out.
+  return z.union([z.iso.datetime(options), z.iso.datetime({ ...options, precision: -1 })], { error: options.error });
+}
 
 const degrees = (label, most) => {
   const help = `${label} must be a number from -${most} to ${most}.`;
