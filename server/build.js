@@ -1,11 +1,12 @@
 import { existsSync } from 'node:fs';
-import { mkdir, readdir } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 
 import multipart from '@fastify/multipart';
 
 import { guardRoutes, memberOfToken } from './accounts/access.js';
 import { createFeed } from './feed/createFeed.js';
 import { systemClock } from './platform/clock.js';
+import { makeDataDir } from './platform/dataDir.js';
 import { openDatabase } from './platform/database/open.js';
 import { scheduleUpkeep } from './platform/database/upkeep.js';
 import { createHttp } from './platform/http.js';
@@ -22,7 +23,7 @@ import { createSockets } from './platform/sockets.js';
 
 /** The whole server, not yet listening. Each feature's `routes.js` is a plugin that finds these parts on `app`. */
 export async function buildServer(settings, { clock = systemClock, checkReplies = false, logStream } = {}) {
-  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+  await makeDataDir(settings);
   const app = createHttp({ ...settings, logStream, checkReplies });
   for (const warning of productionWarnings(settings)) app.log.warn(warning);
   const database = await openDatabase(settings, app.log, { timed: true });

@@ -5,6 +5,7 @@ import { Readable } from 'node:stream';
 
 import { embeddedCopier } from './embedded.js';
 import { postgresCopier } from './postgres.js';
+import { makeDataDir } from '../platform/dataDir.js';
 import { createDiskStore } from '../platform/media/diskStore.js';
 import { openMediaStore } from '../platform/media/openStore.js';
 import { secretFile } from '../platform/secrets.js';
@@ -72,7 +73,7 @@ export async function restore(settings, folder) {
     throw new StartupProblem(`The secret here isn't the backup's. Set SECRET_KEY to what ${secretFile(folder)} holds.`);
   }
 
-  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+  await makeDataDir(settings);
   if (!secretHere) await writeFile(secretFile(settings.dataDir), secret, PRIVATE);
   await copyMedia(mediaIn(folder), await openMediaStore(settings));
   await database.load(folder);

@@ -43,3 +43,9 @@ it("stops with a sentence, not a stack, when the database can't be reached", asy
   assert.equal(await server.exited, 1);
   assert.match(server.output, /^The database can't be opened: .*\n$/);
 });
+
+it("stops with a sentence when DATA_DIR can't be written to", async () => {
+  const server = spawnServer({ DATA_DIR: import.meta.filename });
+  assert.equal(await server.exited, 1);
+  assert.match(server.output, /^\S.* can write to \(EEXIST\)\. Check DATA_DIR\.\n$/);
+});
