@@ -1,23 +1,21 @@
 /** @server none */
 import { randomUUID } from 'node:crypto';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
 import { MemoryLink } from './support/memoryLink';
 import { createOutbox } from '@/src/services/outbox';
+import { session, storageOf } from '@/src/services/session';
 
 const text = (body, chatId = 'one') => ({ chatId, clientId: randomUUID(), type: 'text', body });
 const clip = () => ({ chatId: 'one', clientId: randomUUID(), type: 'video' });
 
 let link;
-let saved;
 let videos;
 let stop;
 const onTrouble = jest.fn();
-const storage = {
-  getItem: async () => JSON.parse(saved),
-  setItem: async (key, value) => void (saved = JSON.stringify(value)),
-};
+const storage = storageOf('ana');
 
 /** Called again, it is a restart of the app. */
 function start(device = storage) {
@@ -29,9 +27,10 @@ function start(device = storage) {
 const storedAre = (expected) =>
   waitFor(() => expect(link.stored.map((one) => one.body ?? one.videoKey)).toEqual(expected));
 
-beforeEach(() => {
+beforeEach(async () => {
   link = new MemoryLink();
-  saved = null;
+  await AsyncStorage.clear();
+  session.set({ accountId: 'ana' });
   videos = { upload: jest.fn(async () => ({ videoKey: 'key' })), erase: jest.fn(async () => {}), keepOnly: jest.fn() };
   onTrouble.mockClear();
 });
@@ -48,7 +47,33 @@ test('a lost acknowledgement, three more queued and a restart give exactly four,
   link.loseAnswers = false;
   link.connect();
   await storedAre(['One', 'Same', 'Same', 'Four']);
-  await waitFor(() => expect([after.queue.get(), saved]).toEqual([[], '[]']));
+  await waitFor(async () => expect([after.queue.get(), await AsyncStorage.getAllKeys()]).toEqual([[], []]));
+});
+
+test('two tabs queue offline and one is closed: the other sends all, in order', async () => {
+  const closed = createOutbox({ storage, link: new MemoryLink(), videos });
+  const staying = start();
+  for (const [tab, body] of [
+    [closed, 'One'],
+    [staying, 'Two'],
+    [closed, 'Three'],
+  ]) {
+    await tab.add(text(body));
+    await waitFor(() => expect(Date.now()).toBeGreaterThan(tab.queue.get().at(-1).queuedAt));
+  }
+  link.connect();
+  await storedAre(['One', 'Two', 'Three']);
+});
+
+test('a queue that was saved as one list is still sent, once', async () => {
+  await storage.setItem(
+    'outbox',
+    ['One', 'Two'].map((body, queuedAt) => ({ ...text(body), queuedAt })),
+  );
+  start();
+  link.connect();
+  await storedAre(['One', 'Two']);
+  await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
 });
 
 test('a refused message stops retrying, says why, and holds up no other', async () => {

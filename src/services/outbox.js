@@ -1,16 +1,13 @@
-import { DAY_MS, SECOND_MS } from '@tonight/rules/durations';
+import { SECOND_MS } from '@tonight/rules/durations';
 
+import { savedOutbox } from './savedOutbox';
 import { createStore } from '../utils/store';
 
-const SAVED_AS = 'outbox';
 const ANSWER_WAIT_MS = 15 * SECOND_MS;
 const FIRST_PAUSE_MS = SECOND_MS;
 const LONGEST_PAUSE_MS = 15 * SECOND_MS;
-const REFUSED_KEPT_MS = 7 * DAY_MS;
 const PASSING_FAULTS = ['unavailable', 'too_fast', 'no_answer'];
 const NOT_SAVED = "This device couldn't save your unsent messages. Keep Tonight open until they are sent.";
-
-const isRefused = ({ problem }) => Boolean(problem) && !problem.canRetry;
 
 /**
  * One account's unsent messages. Each chat's go out one at a time, in order, and leave the queue only once the server
@@ -20,42 +17,49 @@ const isRefused = ({ problem }) => Boolean(problem) && !problem.canRetry;
  */
 export function createOutbox({ storage, link, videos }) {
   const queue = createStore([]);
+  const saved = savedOutbox(storage);
+  /** Every client id that has been in this queue, so that a slow read can't bring one back. */
+  const taken = new Set();
   /** By chat id, the message on its way: `{ clientId, cancel }`. */
   const lanes = new Map();
   let listener = null;
   let pauseMs = FIRST_PAUSE_MS;
 
-  const restored = storage
-    .getItem(SAVED_AS)
-    .catch(() => null)
-    .then((saved) => {
-      queue.set((saved ?? []).filter((item) => !isRefused(item) || Date.now() - item.queuedAt < REFUSED_KEPT_MS));
-    });
-
-  async function save(items) {
-    queue.set(items);
-    const lasting = items.map(({ progress, ...item }) => item);
-    await storage.setItem(SAVED_AS, lasting).catch(() => listener?.onTrouble(NOT_SAVED));
+  function take(items) {
+    const fresh = items.filter(({ clientId }) => !taken.has(clientId));
+    for (const { clientId } of fresh) taken.add(clientId);
+    if (fresh.length) queue.set([...queue.get(), ...fresh].sort((a, b) => a.queuedAt - b.queuedAt));
   }
-  const changed = (clientId, changes) =>
-    queue.get().map((item) => (item.clientId === clientId ? { ...item, ...changes } : item));
+  const takeSaved = () => saved.read().then(take, () => {});
+  const restored = takeSaved();
+
+  const warnNotSaved = () => listener?.onTrouble(NOT_SAVED);
+  const change = (clientId, changes) =>
+    queue.set(queue.get().map((item) => (item.clientId === clientId ? { ...item, ...changes } : item)));
+
+  async function save(clientId, changes) {
+    change(clientId, changes);
+    const item = queue.get().find((queued) => queued.clientId === clientId);
+    if (item) await saved.put(item).catch(warnNotSaved);
+  }
 
   async function remove({ clientId, type }) {
-    await save(queue.get().filter((item) => item.clientId !== clientId));
+    queue.set(queue.get().filter((item) => item.clientId !== clientId));
+    await saved.erase({ clientId }).catch(warnNotSaved);
     // A file that stays behind goes at the next start.
     if (type === 'video') await videos.erase(clientId).catch(() => {});
   }
 
   function setAside({ clientId }, message, canRetry) {
     listener?.onTrouble(message);
-    return save(changed(clientId, { problem: { message, canRetry }, videoKey: undefined, progress: undefined }));
+    return save(clientId, { problem: { message, canRetry }, videoKey: undefined, progress: undefined });
   }
 
   async function upload(item, signal) {
-    const onProgress = (progress) => signal.aborted || queue.set(changed(item.clientId, { progress }));
+    const onProgress = (progress) => signal.aborted || change(item.clientId, { progress });
     try {
       const { videoKey } = await videos.upload(item.clientId, { signal, onProgress });
-      await save(changed(item.clientId, { videoKey, progress: undefined }));
+      await save(item.clientId, { videoKey, progress: undefined });
     } catch (error) {
       if (!signal.aborted) await setAside(item, error.message, !error.refused || error.code === 'too_fast');
     }
@@ -97,7 +101,7 @@ export function createOutbox({ storage, link, videos }) {
   async function retryWhere(chosen) {
     await restored;
     const due = (item) => item.problem?.canRetry && chosen(item);
-    if (queue.get().some(due)) await save(queue.get().map((item) => (due(item) ? { ...item, problem: null } : item)));
+    for (const { clientId } of queue.get().filter(due)) await save(clientId, { problem: null });
     flush();
   }
 
@@ -107,7 +111,10 @@ export function createOutbox({ storage, link, videos }) {
     /** Takes `{ chatId, clientId, type }`, with the `body` of a text. */
     async add(outgoing) {
       await restored;
-      await save([...queue.get(), { ...outgoing, queuedAt: Date.now() }]);
+      // The time is also the order, so it rises even if the clock doesn't.
+      const item = { ...outgoing, queuedAt: Math.max(Date.now(), (queue.get().at(-1)?.queuedAt ?? 0) + 1) };
+      take([item]);
+      await saved.put(item).catch(warnNotSaved);
       flush();
     },
 
@@ -119,12 +126,15 @@ export function createOutbox({ storage, link, videos }) {
       return removal;
     },
 
-    /** Sends until the returned function is called. Each reconnect gives a failed upload one more try. */
+    /**
+     * Sends until the returned function is called. Each reconnect gives a failed upload one more try,
+     * and takes over what another tab has left unsent.
+     */
     run({ onSent, onTrouble }) {
       listener = { onSent, onTrouble };
-      const resume = () => retryWhere(() => true);
+      const resume = () => takeSaved().then(() => retryWhere(() => true));
       link.on('connect', resume);
-      resume();
+      retryWhere(() => true);
       restored.then(() => videos.keepOnly(queue.get().map(({ clientId }) => clientId))).catch(() => {});
       return () => {
         listener = null;

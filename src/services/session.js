@@ -15,9 +15,10 @@ export const suspension = createStore(null);
 /** True once the server has refused this person as under 18. It keeps no account for them. */
 export const turnedAwayAsMinor = createStore(false);
 
+const keysUnder = async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+
 async function wipeAccountStorage() {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(ACCOUNT_PREFIX)));
+  await AsyncStorage.multiRemove(await keysUnder(ACCOUNT_PREFIX));
 }
 
 export async function restoreSession() {
@@ -47,6 +48,10 @@ export function storageOf(accountId) {
   const place = (key) => `${ACCOUNT_PREFIX}${accountId}:${key}`;
   return {
     getItem: async (key) => JSON.parse(await AsyncStorage.getItem(place(key))),
+    async itemsUnder(prefix) {
+      const pairs = await AsyncStorage.multiGet(await keysUnder(place(prefix)));
+      return pairs.flatMap(([, text]) => (text ? [JSON.parse(text)] : []));
+    },
     async setItem(key, value) {
       if (accountId && session.get()?.accountId === accountId) {
         await AsyncStorage.setItem(place(key), JSON.stringify(value));
