@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { Linking, Platform, StyleSheet, View } from 'react-native';
 
 import { Locator } from './Locator';
@@ -26,6 +27,15 @@ const STEPS = {
 };
 
 const visit = (url) => Linking.openURL(url).catch(() => toast('No app here can open that.', { tone: 'error' }));
+
+/** Mapbox's terms want it on the map itself. A phone's map view has its own maker's mark in the other corner. */
+function Logo() {
+  return (
+    <Touchable role="link" label="Mapbox" onPress={() => visit('https://www.mapbox.com/')} style={styles.corner}>
+      <Image source={require('@/assets/mapbox-logo.png')} accessibilityLabel="" style={styles.logo} />
+    </Touchable>
+  );
+}
 
 function Credits() {
   return (
@@ -71,6 +81,7 @@ export function PlaceMap({ name, pin, centre = pin, onPin }) {
     <View style={styles.map}>
       <View style={[styles.frame, { backgroundColor: colors.pageAlt, borderColor: colors.border }]}>
         {tiles ? <TileMap {...view} tiles={tiles} onPin={onPin} /> : <Locator {...view} />}
+        {tiles && <Logo />}
       </View>
       {tiles && <Credits />}
       {onPin && <PinArrows pin={pin} onPin={onPin} tappable={Boolean(tiles)} />}
@@ -89,5 +100,7 @@ const styles = StyleSheet.create({
   map: { gap: 8 },
   frame: { height: 220, overflow: 'hidden', borderWidth: 1, borderRadius: RADII.card },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 12 },
+  corner: { position: 'absolute', right: 8, bottom: 0, height: TARGET, justifyContent: 'center' },
+  logo: { width: 88, height: 23 },
   credit: { minHeight: TARGET, justifyContent: 'center' },
 });

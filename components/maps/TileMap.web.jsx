@@ -9,6 +9,9 @@ const ZOOM = 14;
 const PIN_SIZE = 24;
 const PIN_HTML = `<div style="box-sizing:border-box;height:100%;border:4px solid ${FIXED.white};border-radius:50%;background:${LIGHT.accent};box-shadow:${SHADOWS.floating}"></div>`;
 
+// Isolated, or Leaflet's layers would rise above whatever lies on the map.
+const FRAME = { height: '100%', background: 'none', isolation: 'isolate' };
+
 export const canDrawTiles = () => true;
 
 function LeafletMap({ leaflet, tiles, centre, pin, onPin, label }) {
@@ -49,7 +52,7 @@ function LeafletMap({ leaflet, tiles, centre, pin, onPin, label }) {
     return () => void marker?.remove();
   }, [leaflet, map, pin.lat, pin.lon]);
 
-  return <div ref={frame} role="group" aria-label={label} style={{ height: '100%', background: 'none' }} />;
+  return <div ref={frame} role="group" aria-label={label} style={FRAME} />;
 }
 
 /** Leaflet loads only where there are tiles to draw. If it can't, the locator stands in. */
