@@ -49,7 +49,7 @@ test('the You tab unblocks, opens the legal pages and signs out', async () => {
   await ana.ok.post('/blocks', { userId: ben.id });
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   await openApp(ana, { path: '/you' });
-  await screen.findByText('Ana, 30');
+  await screen.findByLabelText('Ana, 30');
   expect(screen.queryByText('Reports queue')).toBeNull();
   await press('Privacy notice', 'link');
   expect(openURL).toHaveBeenCalledWith(`${server.url}/legal/privacy`);

@@ -46,7 +46,7 @@ test('block, go offline, restart: the chat and its messages are gone from the de
   try {
     await openApp(undefined, { path: '/matches' });
     await screen.findByText('No matches yet');
-    await screen.findByText('Saved on this device. It may be out of date.');
+    await screen.findByText('This is a saved copy and may be out of date.');
   } finally {
     await server.resume();
   }

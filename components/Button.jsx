@@ -11,6 +11,7 @@ const VARIANTS = {
   primary: { fill: 'accent', rim: 'accent', ink: 'onAccent' },
   outlined: { fill: 'tint', rim: 'accent', ink: 'accent' },
   danger: { fill: 'clear', rim: 'error', ink: 'error' },
+  night: { fill: 'glass', rim: 'glassBorder', ink: 'white' },
   plain: { fill: 'clear', rim: 'clear', ink: 'accent' },
 };
 
@@ -58,7 +59,7 @@ const styles = StyleSheet.create({
   small: { minHeight: TARGET, paddingHorizontal: 14 },
   glow: { boxShadow: SHADOWS.glow },
   disabled: { opacity: 0.5 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   lesser: { fontSize: 15, fontWeight: '800' },
   unseen: { opacity: 0 },
 });

@@ -41,6 +41,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: RADII.pill,
   },
-  label: { flexShrink: 1, fontSize: 14, fontWeight: '600' },
+  label: { flexShrink: 1, minWidth: 0, fontSize: 14, fontWeight: '600' },
   disabled: { opacity: 0.5 },
 });

@@ -6,12 +6,11 @@ import { ErrorText } from './ErrorText';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-function Question({ message, confirmLabel, cancelLabel = 'Cancel', danger, onConfirm, onClose, children }) {
+function Question({ message, confirmLabel, cancelLabel = 'Cancel', danger, alternative, onConfirm, onClose }) {
   const answer = useMutation({ mutationFn: async () => onConfirm() });
   return (
     <>
       {Boolean(message) && <Text>{message}</Text>}
-      {children}
       <ErrorText>{answer.error?.message}</ErrorText>
       <View style={styles.answers}>
         <Button
@@ -20,13 +19,17 @@ function Question({ message, confirmLabel, cancelLabel = 'Cancel', danger, onCon
           busy={answer.isPending}
           onPress={() => answer.mutate(undefined, { onSuccess: () => onClose() })}
         />
+        {alternative}
         <Button label={cancelLabel} variant="plain" onPress={onClose} />
       </View>
     </>
   );
 }
 
-/** Stays open and busy until `onConfirm` settles: it closes on success and shows the error otherwise. */
+/**
+ * Stays open and busy until `onConfirm` settles: it closes on success and shows the error otherwise.
+ * `alternative` is a third button.
+ */
 export function ConfirmDialog({ visible, title, ...question }) {
   return (
     <Sheet visible={visible} title={title} onClose={question.onClose}>

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 
 /** While `when` holds, leaving the screen by button or gesture asks first. */
 export function DiscardGuard({ when }) {
@@ -10,12 +10,8 @@ export function DiscardGuard({ when }) {
   const [leaving, setLeaving] = useState(null);
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
   return (
-    <ConfirmDialog
-      danger
+    <DiscardDialog
       visible={Boolean(leaving)}
-      title="Discard your changes?"
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
       onConfirm={() => navigation.dispatch(leaving)}
       onClose={() => setLeaving(null)}
     />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { Button } from './Button';
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 import { ErrorText } from './ErrorText';
 import { Sheet } from './Sheet';
 
@@ -20,15 +20,7 @@ export function EditSheet({ title, saveLabel = 'Save', unsaved, busy, error, onS
       }
     >
       {children}
-      <ConfirmDialog
-        danger
-        visible={leaving}
-        title="Discard your changes?"
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
-        onClose={() => setLeaving(false)}
-      />
+      <DiscardDialog visible={leaving} onConfirm={onClose} onClose={() => setLeaving(false)} />
     </Sheet>
   );
 }

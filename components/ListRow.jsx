@@ -5,6 +5,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { RADII } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
+import { linesFor } from '@/src/utils/lines';
 
 /** Starts with an `icon` or any `leading`, and ends with `trailing` or, if it can be pressed, a chevron. */
 export function ListRow({ title, subtitle, icon, leading, trailing, danger, style, ...rest }) {
@@ -19,7 +20,7 @@ export function ListRow({ title, subtitle, icon, leading, trailing, danger, styl
         </View>
       )}
       <View style={styles.words}>
-        <Text variant="row" color={danger ? 'error' : 'text'} numberOfLines={2}>
+        <Text variant="row" color={danger ? 'error' : 'text'} numberOfLines={linesFor(title)}>
           {title}
         </Text>
         {Boolean(subtitle) && (

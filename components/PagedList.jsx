@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorState } from './ErrorState';
 import { Loaded } from './Loaded';
 import { Skeleton } from './Skeleton';
+import { StaleNote } from './StaleNote';
 import { GUTTER } from '@/constants/layout';
+import { askNextPage } from '@/hooks/usePagedList';
 
 const Gap = () => <View style={styles.gap} />;
 
@@ -14,17 +16,18 @@ function ListEnd({ list }) {
   return <ErrorState title="The rest didn't load" error={list.error} onRetry={list.fetchNextPage} />;
 }
 
-/** Shows a `usePagedList` in a Screen with `scroll={false}`. `children` draws one item. */
-export function PagedList({ list, empty, children }) {
-  const drawList = (items) => (
+/** Shows a `usePagedList` in a Screen with `scroll={false}`. `children` draws one item; `dense` leaves no gaps. */
+export function PagedList({ list, items = list.data, empty, dense, children }) {
+  const drawList = () => (
     <FlashList
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => children(item)}
-      ItemSeparatorComponent={Gap}
+      ItemSeparatorComponent={dense ? undefined : Gap}
       ListEmptyComponent={empty}
       ListFooterComponent={<ListEnd list={list} />}
-      onEndReached={() => list.hasNextPage && !list.isFetching && !list.error && list.fetchNextPage()}
+      onEndReached={() => askNextPage(list)}
+      keyboardShouldPersistTaps="handled"
       // Otherwise an item that arrives at the top is scrolled out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.items}
@@ -32,6 +35,7 @@ export function PagedList({ list, empty, children }) {
   );
   return (
     <View style={styles.frame}>
+      <StaleNote query={list} style={styles.stale} />
       <Loaded query={list}>{drawList}</Loaded>
     </View>
   );
@@ -40,6 +44,7 @@ export function PagedList({ list, empty, children }) {
 const styles = StyleSheet.create({
   frame: { flex: 1, paddingHorizontal: GUTTER, paddingTop: 8 },
   items: { paddingBottom: 28 },
+  stale: { marginBottom: 8 },
   gap: { height: 12 },
   end: { marginTop: 12 },
 });

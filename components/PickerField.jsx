@@ -7,12 +7,12 @@ import { Field, InputBox } from './Field';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useTheme } from '@/hooks/useTheme';
-import { calendarDate, clockTime, localInstant, longDate, wallTime } from '@/src/utils/time';
+import { calendarDate, localInstant, longDate, twelveHour, wallTime } from '@/src/utils/time';
 
 const timeToday = (time) => localInstant(calendarDate(Date.now()), time);
 const MODES = {
   date: { toDate: (date) => localInstant(date), fromDate: calendarDate, show: longDate },
-  time: { toDate: timeToday, fromDate: wallTime, show: (time) => clockTime(timeToday(time)) },
+  time: { toDate: timeToday, fromDate: wallTime, show: twelveHour },
 };
 
 /** The system's picker: a dialog on Android, a wheel that unfolds on iOS. Use DateField or TimeField. */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { GUTTER } from '@/constants/layout';
+import { linesFor } from '@/src/utils/lines';
 
 /** Goes back or, on a screen that was opened by its address, to `fallback`. */
 export function goBack(fallback = '/') {
@@ -19,7 +20,12 @@ export function ScreenHeader({ title, back, action, onDark, style }) {
       {back && <IconButton label="Back" icon="chevron-back" variant={onDark ? 'night' : 'card'} onPress={leave} />}
       <View style={styles.title}>
         {Boolean(title) && (
-          <Text heading variant={back ? 'heading' : 'poster'} color={onDark ? 'white' : 'text'} numberOfLines={2}>
+          <Text
+            heading
+            variant={back ? 'heading' : 'poster'}
+            color={onDark ? 'white' : 'text'}
+            numberOfLines={linesFor(title)}
+          >
             {title}
           </Text>
         )}

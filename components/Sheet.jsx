@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
   },
   handle: { width: 40, height: 4, marginTop: 10, alignSelf: 'center', borderRadius: 2 },
   top: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 8, paddingVertical: 4 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: 16, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GUTTER },
 });

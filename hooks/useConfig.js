@@ -3,7 +3,7 @@ import { HOUR_MS } from '@tonight/rules/durations';
 
 import { fetchConfig } from '@/src/api/account';
 
-const UNTIL_KNOWN = { demo: false, billing: 'off', providers: [] };
+const UNTIL_KNOWN = { demo: false, providers: [] };
 
 /** What the operator has set up: `{ demo, billing, providers, mapboxToken, sentryDsn, contactEmail }`. */
 export function useConfig() {

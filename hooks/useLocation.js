@@ -56,7 +56,7 @@ export function useLocation() {
     setAttempt({ locating: true });
     const granted = (await gainAccess()) === 'granted';
     const position = granted ? await readPosition() : standInPosition.get();
-    setAttempt({ timedOut: granted && !position, approximate: position?.approximate });
+    setAttempt({ timedOut: granted && !position });
     return position;
   }, []);
 
@@ -65,7 +65,6 @@ export function useLocation() {
     access,
     problem: barred ? access : attempt.timedOut && !standIn ? 'timedOut' : null,
     locating: Boolean(attempt.locating),
-    approximate: Boolean(attempt.approximate),
     explainer,
     locate,
     locateQuietly,

@@ -1,5 +1,8 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
+/** For a list that is scrolled to its end. After a failure, only the member asks again. */
+export const askNextPage = (list) => list.hasNextPage && !list.isFetching && !list.isError && list.fetchNextPage();
+
 /** A list that the server pages by cursor. `data` is every loaded item of each reply's `field`. */
 export function usePagedList({ fetchPage, field, ...options }) {
   return useInfiniteQuery({

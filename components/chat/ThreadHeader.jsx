@@ -9,6 +9,7 @@ import { IconButton } from '../IconButton';
 import { ScreenHeader } from '../ScreenHeader';
 import { Sheet } from '../Sheet';
 import { Touchable } from '../Touchable';
+import { ReportButton } from '../safety/ReportButton';
 import { SafetyActions } from '../safety/SafetyActions';
 import { TARGET } from '@/constants/layout';
 import { useChatNews } from '@/hooks/useChatEvents';
@@ -29,13 +30,14 @@ function MatchOptions({ chat: { id, matchId, person }, onClose }) {
   return (
     <Sheet title={person.firstName} onClose={onClose}>
       <Button label="Unmatch" variant="outlined" onPress={() => setAsking(true)} />
-      <SafetyActions targetType="profile" targetId={person.id} person={person} onDone={leave} />
+      <SafetyActions person={person} onDone={leave} />
       <ConfirmDialog
         danger
         visible={asking}
         title={`Unmatch ${person.firstName}?`}
         message={`The chat ends for both of you. ${person.firstName} can't ping you again unless you ping first.`}
         confirmLabel="Yes, unmatch"
+        alternative={<ReportButton small={false} label="Report instead" person={person} onDone={leave} />}
         onConfirm={confirmUnmatch}
         onClose={() => setAsking(false)}
       />

@@ -7,9 +7,11 @@ import { StoredBubble } from './StoredBubble';
 import { UnsentBubble } from './UnsentBubble';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
-import { ErrorText } from '../ErrorText';
 import { Loaded } from '../Loaded';
 import { Skeleton } from '../Skeleton';
+import { StaleNote } from '../StaleNote';
+import { askNextPage } from '@/hooks/usePagedList';
+import { useTheme } from '@/hooks/useTheme';
 
 const FROM_THE_END = {
   startRenderingFromBottom: true,
@@ -24,6 +26,7 @@ function Earlier({ history: { hasNextPage, fetchNextPage, isFetching, error, dat
 }
 
 export function ThreadList({ chat, rows, history }) {
+  const { colors } = useTheme();
   const list = useRef(null);
   const [chosen, setChosen] = useState(null);
   const [translations, setTranslations] = useState({});
@@ -50,6 +53,7 @@ export function ThreadList({ chat, rows, history }) {
 
   return (
     <View style={styles.fill}>
+      <StaleNote query={history} style={[styles.padded, { backgroundColor: colors.card }]} />
       {rows.length ? (
         <FlashList
           ref={list}
@@ -57,9 +61,7 @@ export function ThreadList({ chat, rows, history }) {
           keyExtractor={({ key }) => key}
           renderItem={draw}
           maintainVisibleContentPosition={FROM_THE_END}
-          onStartReached={() =>
-            history.hasNextPage && !history.isFetching && !history.isError && history.fetchNextPage()
-          }
+          onStartReached={() => askNextPage(history)}
           ListHeaderComponent={<Earlier history={history} />}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
@@ -75,7 +77,6 @@ export function ThreadList({ chat, rows, history }) {
           </Loaded>
         </View>
       )}
-      {rows.length > 0 && history.error?.code !== 'offline' && <ErrorText centred>{history.error?.message}</ErrorText>}
       {chosen && <MessageMenu message={chosen} onTranslate={translate} onClose={() => setChosen(null)} />}
     </View>
   );

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Composer } from './Composer';
@@ -12,6 +12,7 @@ import { EmptyState } from '../EmptyState';
 import { Loaded } from '../Loaded';
 import { Screen } from '../Screen';
 import { Skeleton } from '../Skeleton';
+import { ReportButton } from '../safety/ReportButton';
 import { GUTTER } from '@/constants/layout';
 import { useAccount } from '@/contexts/AccountContext';
 import { useThread, useThreadHistory } from '@/hooks/useChats';
@@ -19,6 +20,8 @@ import { useOutbox } from '@/hooks/useOutbox';
 import { useReadMark } from '@/hooks/useReceipts';
 import { useTheme } from '@/hooks/useTheme';
 import { messagesIn, threadRows } from '@/src/utils/chatPages';
+
+const toMatches = () => router.dismissTo('/matches');
 
 function OpenThread({ chat }) {
   const { accountId } = useAccount();
@@ -36,13 +39,14 @@ function OpenThread({ chat }) {
   );
 }
 
-/** An unmatch, a block, a suspension and a deleted account all look the same from here. */
-function ClosedThread({ chatId }) {
+/** An unmatch, a block, a suspension and a deleted account all look the same from here. `person` is who it was with. */
+function ClosedThread({ chatId, person }) {
   const { unsent } = useOutbox(chatId);
   return (
-    <ScrollView contentContainerStyle={styles.padded}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.padded}>
       <EmptyState icon="chatbubbles-outline" title="This chat has ended">
-        <Button label="Back to Matches" onPress={() => router.dismissTo('/matches')} />
+        <Button label="Back to Matches" onPress={toMatches} />
+        {person && <ReportButton label="Report this person" person={person} onDone={toMatches} />}
       </EmptyState>
       {unsent.map((item) => (
         <UnsentBubble key={item.clientId} item={item} />
@@ -55,11 +59,14 @@ export function ThreadScreen() {
   const { id } = useLocalSearchParams();
   const { colors } = useTheme();
   const thread = useThread(id);
+  // Kept, so that someone can't escape a report by ending the chat.
+  const [person, setPerson] = useState(null);
+  if (thread.data?.person && thread.data.person.id !== person?.id) setPerson(thread.data.person);
   return (
     <Screen scroll={false} backdrop={<LinearGradient colors={colors.chatPage} style={StyleSheet.absoluteFill} />}>
       <ThreadHeader chat={thread.data} />
       <Loaded query={thread} skeleton={<Skeleton count={3} height={48} style={styles.padded} />}>
-        {(chat) => (chat ? <OpenThread key={id} chat={chat} /> : <ClosedThread chatId={id} />)}
+        {(chat) => (chat ? <OpenThread key={id} chat={chat} /> : <ClosedThread chatId={id} person={person} />)}
       </Loaded>
     </Screen>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DownloadOffer } from './DownloadOffer';
 import { Progress } from './Progress';
 import { Button } from '../Button';
-import { ConfirmDialog } from '../ConfirmDialog';
+import { DiscardDialog } from '../DiscardDialog';
 import { Text } from '../Text';
 import { useDraft } from '@/hooks/useDraft';
 import { toast } from '@/src/services/toasts';
@@ -74,7 +74,7 @@ export function DraftButton({ personId, lastIncomingText, currentText = '', onDr
         </View>
       )}
       {given && offer && <DownloadOffer offer={offer} reason={REASON} onDone={downloaded} />}
-      <ConfirmDialog
+      <DiscardDialog
         visible={Boolean(replace)}
         title="Replace what you typed?"
         message="The draft takes the place of your text."

@@ -13,6 +13,7 @@ import { Screen } from '../Screen';
 import { goBack } from '../ScreenHeader';
 import { SectionLabel } from '../SectionLabel';
 import { Skeleton } from '../Skeleton';
+import { StaleNote } from '../StaleNote';
 import { Text } from '../Text';
 import { SafetyActions } from '../safety/SafetyActions';
 import { INTENT_LABELS, PING_LABELS } from '@/constants/labels';
@@ -21,12 +22,15 @@ import { useMe } from '@/hooks/useMe';
 import { usePerson } from '@/hooks/usePerson';
 import { whereText } from '@/src/utils/feedWords';
 
+// Any longer, and the largest type would break the name on a small phone.
+const LONG_NAME = 12;
+
 function About({ person }) {
   const { firstName, age, city, note, bio, intents } = person;
   return (
     <>
       <View style={styles.block}>
-        <Text heading variant="poster">{`${firstName}, ${age}`}</Text>
+        <Text heading variant={firstName.length > LONG_NAME ? 'title' : 'poster'}>{`${firstName}, ${age}`}</Text>
         <Text variant="row" color="live">
           {[whereText(person), city].filter(Boolean).join(' · ')}
         </Text>
@@ -74,7 +78,7 @@ export function PersonScreen() {
         >
           <Button label="See who's out" variant="outlined" onPress={() => goBack()} />
         </EmptyState>
-        {openedCard && <SafetyActions targetType="profile" targetId={id} person={openedCard} onDone={() => goBack()} />}
+        {openedCard && <SafetyActions person={openedCard} onDone={() => goBack()} />}
       </Screen>
     );
   }
@@ -93,6 +97,7 @@ export function PersonScreen() {
       }
       footer={own ? undefined : <PingBar person={person} />}
     >
+      <StaleNote query={query} />
       <PhotoPager
         urls={person.photoUrls ?? []}
         thumbnailUrl={person.photoUrl}
@@ -101,15 +106,7 @@ export function PersonScreen() {
       />
       <About person={person} />
       {!query.data && query.error?.code !== 'offline' && failure}
-      {!own && (
-        <SafetyActions
-          targetType="profile"
-          targetId={id}
-          person={person}
-          onDone={() => goBack()}
-          style={styles.safety}
-        />
-      )}
+      {!own && <SafetyActions person={person} onDone={() => goBack()} style={styles.safety} />}
     </Screen>
   );
 }

@@ -1,31 +1,24 @@
 import { joinObstacle } from '@tonight/rules/plans';
 import { router } from 'expo-router';
-import { useState } from 'react';
 
 import { Button } from '../Button';
-import { ConfirmDialog } from '../ConfirmDialog';
+import { ButtonRow } from '../ButtonRow';
 import { ErrorText } from '../ErrorText';
+import { OfflineNote } from '../OfflineNote';
 import { Text } from '../Text';
+import { CancelPlanButton } from './CancelPlanButton';
 import { useOffline } from '@/hooks/useOffline';
 import { usePlanAction } from '@/hooks/usePlans';
 import { OBSTACLE_LABELS } from '@/src/utils/plans';
 
 function HostActions({ plan, act, offline }) {
-  const [asking, setAsking] = useState(false);
   return (
     <>
-      <Button label="Edit plan" disabled={offline} onPress={() => router.push(`/plans/${plan.id}/edit`)} />
-      <Button small variant="danger" label="Cancel plan" disabled={offline} onPress={() => setAsking(true)} />
-      <ConfirmDialog
-        danger
-        visible={asking}
-        title="Cancel this plan?"
-        message="Everyone who joined will see that it's cancelled. This can't be undone."
-        confirmLabel="Yes, cancel it"
-        cancelLabel="Keep it"
-        onConfirm={() => act.mutateAsync('cancel')}
-        onClose={() => setAsking(false)}
-      />
+      <OfflineNote action="change this plan" />
+      <ButtonRow>
+        <CancelPlanButton act={act} />
+        <Button label="Edit plan" disabled={offline} onPress={() => router.push(`/plans/${plan.id}/edit`)} />
+      </ButtonRow>
     </>
   );
 }
@@ -42,11 +35,10 @@ export function PlanActions({ plan, now }) {
   return (
     <>
       <ErrorText>{problem}</ErrorText>
-      {!canLeave && !obstacle && (
+      {(canLeave || !obstacle) && <OfflineNote action={canLeave ? 'leave' : 'join'} />}
+      {!canLeave && !obstacle && !offline && (
         <Text variant="small" centred>
-          {offline
-            ? "You can join once you're back online."
-            : 'Anyone who can see this plan will see that you’re going.'}
+          Anyone who can see this plan will see that you’re going.
         </Text>
       )}
       <Button

@@ -1,5 +1,5 @@
 import { PLAN_LIMITS } from '@tonight/rules/plans';
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,12 +12,15 @@ import { DiscardGuard } from '../DiscardGuard';
 import { ErrorText } from '../ErrorText';
 import { FormField } from '../FormField';
 import { Loaded } from '../Loaded';
+import { OfflineNote } from '../OfflineNote';
 import { Screen } from '../Screen';
 import { goBack } from '../ScreenHeader';
+import { CancelPlanButton } from './CancelPlanButton';
+import { PlanGone } from './PlanGone';
 import { CATEGORY_LABELS } from '@/constants/labels';
 import { useOffline } from '@/hooks/useOffline';
 import { usePlanForm } from '@/hooks/usePlanForm';
-import { usePlan, useSavePlan } from '@/hooks/usePlans';
+import { usePlan, usePlanAction, useSavePlan } from '@/hooks/usePlans';
 
 const { titleLength, placeLength, fewestSeats, mostSeats } = PLAN_LIMITS;
 
@@ -25,7 +28,8 @@ export function PlanEditor({ plan }) {
   const offline = useOffline();
   const { control, handleSubmit, setError, formState } = usePlanForm(plan);
   const save = useSavePlan(plan?.id);
-  const savedId = save.data?.id;
+  const act = usePlanAction(plan?.id);
+  const savedId = (save.data ?? act.data)?.id;
   const editing = Boolean(plan);
 
   // Leaves only once the guard has seen that nothing is left to lose.
@@ -38,6 +42,7 @@ export function PlanEditor({ plan }) {
   const footer = (
     <>
       <ErrorText>{Object.keys(formState.errors).length ? 'Check the marked fields.' : save.error?.message}</ErrorText>
+      <OfflineNote action={editing ? 'save' : 'post it'} />
       <Button
         label={editing ? 'Save changes' : 'Post plan'}
         busy={save.isPending}
@@ -80,6 +85,7 @@ export function PlanEditor({ plan }) {
           hint={`${fewestSeats} to ${mostSeats} people, you included.`}
         />
       </Card>
+      {editing && <CancelPlanButton act={act} />}
       <DiscardGuard when={formState.isDirty && !savedId} />
     </Screen>
   );
@@ -87,10 +93,11 @@ export function PlanEditor({ plan }) {
 
 export function EditPlanScreen() {
   const query = usePlan(useLocalSearchParams().id);
+  if (query.data && query.data.role !== 'host') return <Redirect href={`/plans/${query.data.id}`} />;
   if (query.data) return <PlanEditor plan={query.data} />;
   return (
     <Screen title="Edit plan" back="/plans">
-      <Loaded query={query} />
+      <Loaded query={query} gone={<PlanGone />} />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { Screen } from '../Screen';
 import { goBack } from '../ScreenHeader';
 import { SectionLabel } from '../SectionLabel';
 import { StaleNote } from '../StaleNote';
+import { PlanGone } from './PlanGone';
 import { PlaceMap } from '../maps/PlaceMap';
 import { SafetyActions } from '../safety/SafetyActions';
 import { useMe } from '@/hooks/useMe';
@@ -49,7 +50,7 @@ export function PlanScreen() {
   const footer = query.data && !query.error?.refused && <PlanActions plan={query.data} now={now} />;
   return (
     <Screen title="Plan" back="/plans" footer={footer}>
-      <Loaded query={query}>
+      <Loaded query={query} gone={<PlanGone />}>
         {(plan) => (
           <>
             <StaleNote query={query} />

@@ -19,6 +19,7 @@ import { StaleNote } from '../StaleNote';
 import { CATEGORY_LABELS } from '@/constants/labels';
 import { GUTTER } from '@/constants/layout';
 import { useNow } from '@/hooks/useNow';
+import { askNextPage } from '@/hooks/usePagedList';
 import { PLANS_KEY, useNearbyPlans, useOwnPlans } from '@/hooks/usePlans';
 
 const FILTERS = [[undefined, 'All'], ...Object.entries(CATEGORY_LABELS)];
@@ -124,7 +125,7 @@ export function PlansScreen() {
         contentContainerStyle={styles.list}
         refreshing={refreshing}
         onRefresh={pull}
-        onEndReached={() => nearby.hasNextPage && !nearby.isFetching && !nearby.isError && nearby.fetchNextPage()}
+        onEndReached={() => askNextPage(nearby)}
       />
     </Screen>
   );

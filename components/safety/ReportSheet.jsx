@@ -11,16 +11,16 @@ import { REPORT_REASON_LABELS } from '@/constants/labels';
 
 const BESIDE_A_FIELD = ['reason', 'note'];
 
-export function ReportSheet({ targetType, firstName, onSend, onClose }) {
+export function ReportSheet({ title, targetType, firstName, blocking, onSend, onClose }) {
   const [reason, setReason] = useState(null);
   const [note, setNote] = useState('');
-  const [alsoBlock, setAlsoBlock] = useState(false);
+  const [alsoBlock, setAlsoBlock] = useState(blocking === 'chosen');
   const { mutate, error, isPending } = useMutation({ mutationFn: () => onSend({ reason, note }, { alsoBlock }) });
   const errorOf = (field) => (error?.field === field ? error.message : undefined);
 
   return (
     <EditSheet
-      title={targetType === 'profile' ? `Report ${firstName}` : `Report this ${targetType}`}
+      title={title}
       saveLabel="Send report"
       unsaved={Boolean(note.trim())}
       busy={isPending}
@@ -47,14 +47,16 @@ export function ReportSheet({ targetType, firstName, onSend, onClose }) {
         onChange={setNote}
         error={errorOf('note')}
       />
-      <ChipRow>
-        <Chip
-          label={`Also block ${firstName}`}
-          icon="ban-outline"
-          selected={alsoBlock}
-          onPress={() => setAlsoBlock(!alsoBlock)}
-        />
-      </ChipRow>
+      {blocking !== 'done' && (
+        <ChipRow>
+          <Chip
+            label={`Also block ${firstName}`}
+            icon="ban-outline"
+            selected={alsoBlock}
+            onPress={() => setAlsoBlock(!alsoBlock)}
+          />
+        </ChipRow>
+      )}
     </EditSheet>
   );
 }

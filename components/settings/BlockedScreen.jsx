@@ -2,11 +2,14 @@ import { useState } from 'react';
 
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { Card } from '../Card';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { EmptyState } from '../EmptyState';
 import { ListRow } from '../ListRow';
 import { PagedList } from '../PagedList';
 import { Screen } from '../Screen';
+import { ReportButton } from '../safety/ReportButton';
 import { useBlockedList } from '@/hooks/useBlockedList';
 
 const NOBODY = (
@@ -24,10 +27,9 @@ export function BlockedScreen() {
     <Screen title="Blocked people" back="/you" scroll={false}>
       <PagedList list={list} empty={NOBODY}>
         {(person) => (
-          <ListRow
-            title={person.firstName}
-            leading={<Avatar url={person.photoUrl} />}
-            trailing={
+          <Card key={person.id}>
+            <ListRow title={person.firstName} leading={<Avatar url={person.photoUrl} size={44} />} />
+            <ButtonRow>
               <Button
                 small
                 variant="outlined"
@@ -35,8 +37,9 @@ export function BlockedScreen() {
                 spokenLabel={`Unblock ${person.firstName}`}
                 onPress={() => setChosen(person)}
               />
-            }
-          />
+              <ReportButton person={person} blocking="done" />
+            </ButtonRow>
+          </Card>
         )}
       </PagedList>
       {chosen && (

@@ -11,13 +11,19 @@ import { Text } from '../Text';
 import { INTENT_LABELS } from '@/constants/labels';
 
 export function OwnCard({ me: { profile, age, tier } }) {
+  const firstName = firstNameOf(profile.name);
   return (
     <Card>
       <View style={styles.top}>
         <Avatar url={profile.photoUrls[0]} label="Your photo" size={88} />
         <View style={styles.words}>
           <Text variant="eyebrow">{TIERS[tier].label}</Text>
-          <Text variant="title" numberOfLines={2}>{`${firstNameOf(profile.name)}, ${age}`}</Text>
+          <View accessible role="group" aria-label={`${firstName}, ${age}`} style={styles.name}>
+            <Text variant="title" numberOfLines={1} style={styles.yielding}>
+              {firstName}
+            </Text>
+            <Text variant="title" style={styles.age}>{`, ${age}`}</Text>
+          </View>
           <Text variant="small" numberOfLines={1}>
             {profile.city}
           </Text>
@@ -37,5 +43,8 @@ export function OwnCard({ me: { profile, age, tier } }) {
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center', gap: 16 },
   words: { flex: 1, gap: 2 },
+  name: { flexDirection: 'row' },
+  yielding: { flexShrink: 1 },
+  age: { flexShrink: 0 },
   intents: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -1,24 +1,20 @@
-import { useMutation } from '@tanstack/react-query';
 import { LEGAL_PAGES } from '@tonight/rules/legalPages';
 import { TIERS } from '@tonight/rules/tiers';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 
-import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { OwnCard } from './OwnCard';
-import { Button } from '../Button';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { Screen } from '../Screen';
 import { SectionLabel } from '../SectionLabel';
 import { Text } from '../Text';
+import { DeleteAccountButton } from './DeleteAccountButton';
+import { SignOutButton } from './SignOutButton';
 import { StoredModelsRow } from '../language/StoredModelsRow';
-import { useAccount } from '@/contexts/AccountContext';
 import { useMe } from '@/hooks/useMe';
 import { absoluteUrl } from '@/src/api/links';
-import { toastError } from '@/src/services/toasts';
 
 function Group({ label, children }) {
   return (
@@ -30,22 +26,6 @@ function Group({ label, children }) {
 }
 
 const LinkRow = ({ to, ...row }) => <ListRow {...row} onPress={() => router.push(to)} />;
-
-function Exits({ email }) {
-  const { signOut } = useAccount();
-  const leaving = useMutation({ mutationFn: signOut, onError: toastError });
-  const [deleting, setDeleting] = useState(false);
-  return (
-    <>
-      <Text variant="small" centred>
-        {`Signed in ${email ? `as ${email}` : 'with a provider'}. Signing out also takes you off for tonight.`}
-      </Text>
-      <Button label="Sign out" variant="outlined" busy={leaving.isPending} onPress={() => leaving.mutate()} />
-      <Button label="Delete account" variant="danger" onPress={() => setDeleting(true)} />
-      <DeleteAccountDialog visible={deleting} onClose={() => setDeleting(false)} />
-    </>
-  );
-}
 
 export function YouScreen() {
   const me = useMe();
@@ -85,7 +65,12 @@ export function YouScreen() {
         ))}
         <StoredModelsRow />
       </Group>
-      <Exits email={me.email} />
+      <Text
+        variant="small"
+        centred
+      >{`Signed in ${me.email ? `as ${me.email}` : 'with a provider'}. Signing out also takes you off for tonight.`}</Text>
+      <SignOutButton variant="outlined" />
+      <DeleteAccountButton variant="danger" />
     </Screen>
   );
 }

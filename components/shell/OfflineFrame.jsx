@@ -1,9 +1,10 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { StripHeight } from '@/contexts/StripHeight';
 import { useOffline } from '@/hooks/useOffline';
 import { useTheme } from '@/hooks/useTheme';
 import { watchReachability } from '@/src/api/health';
@@ -13,6 +14,7 @@ export function OfflineFrame({ children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const offline = useOffline();
+  const [stripHeight, setStripHeight] = useState(0);
   useEffect(() => watchReachability(), []);
 
   return (
@@ -21,6 +23,7 @@ export function OfflineFrame({ children }) {
         <View
           role="alert"
           aria-live="polite"
+          onLayout={({ nativeEvent }) => setStripHeight(nativeEvent.layout.height)}
           style={[styles.strip, { paddingTop: insets.top + 6, backgroundColor: colors.border }]}
         >
           <Icon name="cloud-offline-outline" size={16} />
@@ -29,7 +32,9 @@ export function OfflineFrame({ children }) {
           </Text>
         </View>
       )}
-      <SafeAreaInsetsContext value={offline ? { ...insets, top: 0 } : insets}>{children}</SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={offline ? { ...insets, top: 0 } : insets}>
+        <StripHeight value={offline ? stripHeight : 0}>{children}</StripHeight>
+      </SafeAreaInsetsContext>
     </View>
   );
 }

@@ -39,7 +39,7 @@ function Tab({ label, icon, active, badge, onPress }) {
   );
 }
 
-export function TabBar({ state, descriptors, navigation, insets }) {
+export function TabBar({ state, navigation, insets }) {
   const { colors } = useTheme();
   const badges = useStore(tabBadges);
   const paint = { backgroundColor: colors.tabBar, borderColor: colors.border, paddingBottom: insets.bottom };
@@ -53,15 +53,13 @@ export function TabBar({ state, descriptors, navigation, insets }) {
     <View role="navigation" style={[styles.dock, paint]}>
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, ...tab }) => {
-          const route = state.routes.find((candidate) => candidate.name.split('/')[0] === name);
-          if (!route) return null;
-          const badge = descriptors[route.key].options.tabBarBadge ?? badges[name];
+          const route = state.routes.find((candidate) => candidate.name === name);
           return (
             <Tab
               key={name}
               {...tab}
               active={route === state.routes[state.index]}
-              badge={badge}
+              badge={badges[name]}
               onPress={() => open(route)}
             />
           );

@@ -10,6 +10,7 @@ import { ListRow } from '../ListRow';
 import { Pill } from '../Pill';
 import { SectionLabel } from '../SectionLabel';
 import { SQUAD_STATE_LABELS } from '@/constants/labels';
+import { TARGET } from '@/constants/layout';
 import { useMe } from '@/hooks/useMe';
 import { useRemoval } from '@/hooks/useSquads';
 
@@ -39,6 +40,7 @@ export function Roster({ squad, offline }) {
             style={styles.row}
             onPress={opens(member) ? () => router.push(`/people/${member.id}`) : undefined}
           />
+          {squad.role === 'owner' && member.owner && squad.members.length > 1 && <View style={styles.noButton} />}
           {squad.role === 'owner' && !member.owner && (
             <IconButton
               label={`Remove ${member.firstName}`}
@@ -72,5 +74,6 @@ export function Roster({ squad, offline }) {
 const styles = StyleSheet.create({
   card: { gap: 4 },
   member: { flexDirection: 'row', alignItems: 'center' },
+  noButton: { width: TARGET },
   row: { flex: 1 },
 });

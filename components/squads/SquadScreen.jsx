@@ -6,11 +6,13 @@ import { InviteSheet } from './InviteSheet';
 import { NightSheet } from './NightSheet';
 import { Roster } from './Roster';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { ChipGroup } from '../ChipGroup';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { EmptyState } from '../EmptyState';
 import { ErrorText } from '../ErrorText';
 import { Loaded } from '../Loaded';
+import { OfflineNote } from '../OfflineNote';
 import { Screen } from '../Screen';
 import { goBack } from '../ScreenHeader';
 import { StaleNote } from '../StaleNote';
@@ -65,12 +67,15 @@ function Squad({ squad }) {
   return (
     <>
       <Arrival squad={squad} offline={offline} />
+      <OfflineNote action="make changes" />
       <Roster squad={squad} offline={offline} />
       {squad.role !== 'invited' && (
         <>
           <Button label="Squad chat" icon="chatbubbles" onPress={() => router.push(`/chat/${squad.chatId}`)} />
-          <Button label="Invite friends" icon="person-add-outline" variant="outlined" {...opening('invite')} />
-          <Button label="Squad night" icon="sparkles-outline" variant="outlined" {...opening('night')} />
+          <ButtonRow>
+            <Button label="Invite friends" icon="person-add-outline" variant="outlined" {...opening('invite')} />
+            <Button label="Squad night" icon="sparkles-outline" variant="outlined" {...opening('night')} />
+          </ButtonRow>
         </>
       )}
       <Button label={exit.label} variant="danger" {...opening('leave')} />
@@ -101,7 +106,11 @@ export function SquadScreen() {
           squad ? (
             <Squad squad={squad} />
           ) : (
-            <EmptyState icon="people-outline" title="This squad isn't available.">
+            <EmptyState
+              icon="people-outline"
+              title="This squad isn't available."
+              message="It may have ended, or you're no longer in it."
+            >
               <Button label="See your squads" variant="outlined" onPress={() => router.dismissTo('/squads')} />
             </EmptyState>
           )

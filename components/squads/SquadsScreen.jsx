@@ -9,6 +9,7 @@ import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { ListRow } from '../ListRow';
 import { Loaded } from '../Loaded';
+import { OfflineNote } from '../OfflineNote';
 import { Screen } from '../Screen';
 import { SectionLabel } from '../SectionLabel';
 import { Sheet } from '../Sheet';
@@ -23,7 +24,7 @@ const openSquad = ({ id }) => router.push(`/squads/${id}`);
 function tally({ members }) {
   return Object.entries(SQUAD_STATE_LABELS)
     .map(([state, label]) => [members.filter((member) => member.state === state).length, label.toLowerCase()])
-    .flatMap(([count, label]) => (count ? `${count} ${label}` : []))
+    .flatMap(([count, label]) => (count ? `${count}\u00A0${label}` : []))
     .join(' · ');
 }
 
@@ -83,6 +84,7 @@ export function SquadsScreen() {
     <Screen title="Squads">
       <StaleNote query={query} />
       <Loaded query={query}>{(list) => <Groups {...list} />}</Loaded>
+      <OfflineNote action="start or join one" />
       <Button label="Start a squad" icon="add" disabled={offline} onPress={() => setSheet('start')} />
       <Button label="Join with a code" variant="outlined" disabled={offline} onPress={() => setSheet('join')} />
       <Sheet visible={sheet === 'start'} title="Start a squad" onClose={close}>

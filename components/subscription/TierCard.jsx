@@ -45,7 +45,7 @@ export function TierCard({ tier, current, endsAt, children }) {
       {current && Boolean(endsAt) && (
         <Text variant="label" color="white">{`Yours until ${longDate(calendarDate(endsAt))}`}</Text>
       )}
-      {children}
+      {Boolean(children) && <View style={styles.action}>{children}</View>}
     </View>
   );
 }
@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
   },
   current: { borderColor: FIXED.nightAccent, backgroundColor: FIXED.glassTint },
   top: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  action: { marginTop: 6 },
   words: { flex: 1 },
 });

@@ -1,14 +1,14 @@
 import { TEST_PURCHASE_DAYS } from '@tonight/rules/purchases';
 import { TIERS } from '@tonight/rules/tiers';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TierCard } from './TierCard';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../ConfirmDialog';
+import { LightStatusBar } from '../LightStatusBar';
+import { OfflineNote } from '../OfflineNote';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
 import { GRADIENTS } from '@/constants/colors';
@@ -48,7 +48,6 @@ function testTerms(tier) {
 export function TiersScreen() {
   const me = useMe();
   const offline = useOffline();
-  const focused = useIsFocused();
   const products = useProducts();
   const { purchase, restore } = useBilling();
   const [chosen, setChosen] = useState(null);
@@ -61,22 +60,36 @@ export function TiersScreen() {
       back="/you"
       backdrop={<LinearGradient colors={GRADIENTS.subscription} style={StyleSheet.absoluteFill} />}
     >
-      {focused && !offline && <StatusBar style="light" />}
-      <Text role="status" color="nightSoft">
+      <LightStatusBar />
+      <Text variant="title" color="white">{`${TIERS[me.tier].label} member`}</Text>
+      <Text
+        role={products.isPending ? 'progressbar' : 'status'}
+        aria-label={products.isPending ? 'Loading' : undefined}
+        color="nightSoft"
+      >
         {salesNote(products)}
       </Text>
+      <OfflineNote action="buy or restore" color="gold" centred={false} />
       {products.isError && !products.data && <Button small label="Try again" onPress={() => products.refetch()} />}
       {Object.entries(TIERS).map(([tier, { label }]) => (
         <TierCard key={tier} tier={tier} current={tier === me.tier} endsAt={me.tierEndsAt}>
-          {onSale(tier) && <Button small label={`Try ${label}`} disabled={offline} onPress={() => setChosen(tier)} />}
+          {onSale(tier) && (
+            <Button
+              small
+              variant={TIERS[tier].maxRadiusKm > me.maxRadiusKm ? 'primary' : 'night'}
+              label={`Try ${label}`}
+              disabled={offline}
+              onPress={() => setChosen(tier)}
+            />
+          )}
         </TierCard>
       ))}
       <Button
         small
+        variant="night"
         label="Restore purchase"
         icon="refresh"
         busy={restore.isPending}
-        disabled={offline}
         onPress={() => restore.mutate(undefined, { onSuccess: showOutcome })}
       />
       {chosen && (

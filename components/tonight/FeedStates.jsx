@@ -24,7 +24,8 @@ export function WhileOff() {
 
 /** What stands in for a grid with no cards. Only a read that worked may say that nobody is out. */
 export function WithoutCards({ feed, radiusKm, columns, onWiden }) {
-  if (feed.error) return <ErrorState error={feed.error} busy={feed.fetching} onRetry={feed.refresh} />;
+  if (feed.error)
+    return <ErrorState error={feed.error} busy={feed.fetching} onRetry={feed.refresh} style={styles.empty} />;
   if (!feed.complete || feed.outdated) {
     return (
       <View accessible role="progressbar" aria-label="Finding who's out" style={styles.blanks}>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -17,10 +18,10 @@ export function Offer({ icon, color = 'accent', title, message, yes, no }) {
         </View>
       </View>
       {(yes || no) && (
-        <View style={styles.answers}>
-          {yes && <Button small variant="outlined" style={styles.answer} {...yes} />}
-          {no && <Button variant="plain" style={styles.answer} {...no} />}
-        </View>
+        <ButtonRow>
+          {yes && <Button small variant="outlined" {...yes} />}
+          {no && <Button variant="plain" {...no} />}
+        </ButtonRow>
       )}
     </Card>
   );
@@ -30,6 +31,4 @@ const styles = StyleSheet.create({
   card: { gap: 10, paddingVertical: 12 },
   row: { flexDirection: 'row', gap: 10 },
   words: { flex: 1, gap: 2 },
-  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  answer: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -5,7 +5,7 @@ import { LocationPrompt } from '../location/LocationPrompt';
 import { useMe, useProfileChange } from '@/hooks/useMe';
 import { useStatus } from '@/hooks/useStatus';
 import { toastError } from '@/src/services/toasts';
-import { datesText } from '@/src/utils/feedWords';
+import { datesText } from '@/src/utils/time';
 
 const STILL_THERE = "You stay visible in the area you last shared until you go off, and it can't follow you.";
 

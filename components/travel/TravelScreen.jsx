@@ -9,11 +9,12 @@ import { ConfirmDialog } from '../ConfirmDialog';
 import { EmptyState } from '../EmptyState';
 import { ListRow } from '../ListRow';
 import { Screen } from '../Screen';
+import { SectionLabel } from '../SectionLabel';
 import { Text } from '../Text';
 import { useMe } from '@/hooks/useMe';
 import { useOffline } from '@/hooks/useOffline';
 import { useEndTrip } from '@/hooks/useTrip';
-import { shortDate } from '@/src/utils/time';
+import { datesText } from '@/src/utils/time';
 
 function CurrentTrip({ trip, on }) {
   const offline = useOffline();
@@ -21,11 +22,7 @@ function CurrentTrip({ trip, on }) {
   const [asking, setAsking] = useState(false);
   return (
     <Card>
-      <ListRow
-        icon="airplane"
-        title={`Visiting ${trip.name}`}
-        subtitle={`${shortDate(trip.from)} – ${shortDate(trip.to)}`}
-      />
+      <ListRow icon="airplane" title={`Visiting ${trip.name}`} subtitle={datesText(trip)} />
       <Button small label={`See who's out in ${trip.name}`} onPress={() => router.dismissTo('/')} />
       <Button small variant="danger" label="End Travel Mode" disabled={offline} onPress={() => setAsking(true)} />
       <ConfirmDialog
@@ -52,6 +49,7 @@ export function TravelScreen() {
           ) : (
             <Text>{"Set a city before you arrive, and see who's out and what's planned there."}</Text>
           )}
+          {trip && <SectionLabel label="Change your trip" />}
           <TripForm trip={trip} />
         </>
       ) : (

@@ -7,6 +7,7 @@ import { Card } from '../Card';
 import { DateField } from '../DateField';
 import { ErrorText } from '../ErrorText';
 import { FormField } from '../FormField';
+import { OfflineNote } from '../OfflineNote';
 import { Text } from '../Text';
 import { CityField } from '../city/CityField';
 import { useOffline } from '@/hooks/useOffline';
@@ -43,6 +44,7 @@ export function TripForm({ trip }) {
         {'“Visiting”, with your dates, and people at home don’t see you.'}
       </Text>
       <ErrorText>{save.error?.message}</ErrorText>
+      <OfflineNote action="save a trip" />
       <Button
         label={trip ? 'Update trip' : 'Start Travel Mode'}
         busy={save.isPending}

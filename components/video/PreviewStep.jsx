@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ClipPlayer } from './ClipPlayer';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { ErrorText } from '../ErrorText';
 import { FIXED } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
@@ -11,16 +12,14 @@ export function PreviewStep({ uri, sending, onDiscard }) {
     <>
       <ClipPlayer uri={uri} label="Your recording" style={styles.stage} />
       <ErrorText>{sending.error?.message}</ErrorText>
-      <View style={styles.choices}>
-        <Button label="Discard" variant="danger" disabled={sending.isPending} onPress={onDiscard} style={styles.half} />
-        <Button label="Send video" busy={sending.isPending} onPress={() => sending.mutate(uri)} style={styles.half} />
-      </View>
+      <ButtonRow>
+        <Button label="Discard" variant="danger" disabled={sending.isPending} onPress={onDiscard} />
+        <Button label="Send video" busy={sending.isPending} onPress={() => sending.mutate(uri)} />
+      </ButtonRow>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden', borderRadius: RADII.hero, backgroundColor: FIXED.night },
-  choices: { flexDirection: 'row', gap: 12 },
-  half: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { CameraHelp } from './CameraHelp';
 import { PreviewStep } from './PreviewStep';
 import { RecordStep } from './RecordStep';
-import { ConfirmDialog } from '../ConfirmDialog';
+import { DiscardDialog } from '../DiscardDialog';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { CENTRED, GUTTER } from '@/constants/layout';
@@ -61,8 +61,7 @@ export function RecorderModal({ onSend, onClose }) {
           {step()}
         </View>
       </View>
-      <ConfirmDialog
-        danger
+      <DiscardDialog
         visible={leaving}
         title="Discard this video?"
         confirmLabel="Yes, discard"

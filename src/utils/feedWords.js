@@ -1,6 +1,6 @@
 import { LIMITS } from '@tonight/rules/limits';
 
-import { shortDate } from './time';
+import { datesText } from './time';
 
 /** "1 person", "12 people" or, where the server stopped counting, "99+ people". */
 export function headcountText({ count, orMore }) {
@@ -16,10 +16,6 @@ export function headcountOf(rings) {
 export function nearestWithPeople(perKm, radiusKm) {
   const ring = perKm.findIndex((count, index) => index >= radiusKm && count > 0);
   return ring < 0 ? null : { radiusKm: ring + 1, ...headcountOf([perKm[ring]]) };
-}
-
-export function datesText({ from, to }) {
-  return from === to ? shortDate(from) : `${shortDate(from)} – ${shortDate(to)}`;
 }
 
 /** Where a card's person is: "1.5 km away", or "Visiting Jan 6 – Jan 9". */

@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@tonight/rules/durations';
 import { PHRASES } from '@tonight/rules/phrases';
 import { joinObstacle } from '@tonight/rules/plans';
 
-import { localInstant } from './time';
+import { localInstant, twelveHour } from './time';
 
 export const OBSTACLE_LABELS = { full: PHRASES.planFull, started: 'Started', past: 'Over', cancelled: 'Cancelled' };
 
@@ -18,7 +18,6 @@ export function startText({ startsAt, localStart: { date, time, offsetMinutes } 
   const day =
     ['Today', 'Tomorrow'][daysAhead] ??
     localInstant(date).toLocaleDateString('en-US', { weekday: 'short', month: 'short', day: 'numeric' });
-  const [hours, minutes] = time.split(':');
   const elsewhere = -new Date(startsAt).getTimezoneOffset() !== offsetMinutes;
-  return `${day}, ${hours % 12 || 12}:${minutes} ${hours < 12 ? 'AM' : 'PM'}${elsewhere ? ' local time' : ''}`;
+  return `${day}, ${twelveHour(time)}${elsewhere ? ' local time' : ''}`;
 }

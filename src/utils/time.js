@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@tonight/rules/durations';
+import { DAY_MS, MINUTE_MS } from '@tonight/rules/durations';
 
 const LOCALE = 'en-US';
 const twoDigits = (number) => String(number).padStart(2, '0');
@@ -7,10 +7,10 @@ export function deviceZone() {
   return Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
-/** "1:30 AM", in the device's zone. */
-export function clockTime(instant) {
-  const date = new Date(instant);
-  return `${date.getHours() % 12 || 12}:${twoDigits(date.getMinutes())} ${date.getHours() < 12 ? 'AM' : 'PM'}`;
+/** "1:30 AM", for an HH:mm. */
+export function twelveHour(time) {
+  const [hours, minutes] = time.split(':');
+  return `${hours % 12 || 12}:${minutes} ${hours < 12 ? 'AM' : 'PM'}`;
 }
 
 /** "3 h 12 min", rounded up to a minute. */
@@ -32,14 +32,22 @@ export function wallTime(instant) {
   return `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
 }
 
+/** "1:30 AM", in the device's zone. */
+export const clockTime = (instant) => twelveHour(wallTime(instant));
+
 /** A calendar date and a wall time on this device. Noon exists on every day, whatever the clocks do. */
 export function localInstant(date, time = '12:00') {
   return new Date(`${date}T${time}:00`);
 }
 
 /** "Jan 6", for a YYYY-MM-DD. */
-export function shortDate(date) {
+function shortDate(date) {
   return localInstant(date).toLocaleDateString(LOCALE, { month: 'short', day: 'numeric' });
+}
+
+/** "Jan 6 – Jan 9", or one date for a single day. */
+export function datesText({ from, to }) {
+  return from === to ? shortDate(from) : `${shortDate(from)} – ${shortDate(to)}`;
 }
 
 /** "January 6, 2027", for a YYYY-MM-DD. */
@@ -50,6 +58,6 @@ export function longDate(date) {
 /** "Today", "Tomorrow", "Yesterday" or "Jan 6". */
 export function dayText(instant, now) {
   const date = calendarDate(instant);
-  const daysAhead = Math.round((Date.parse(date) - Date.parse(calendarDate(now))) / (24 * 60 * MINUTE_MS));
+  const daysAhead = Math.round((Date.parse(date) - Date.parse(calendarDate(now))) / DAY_MS);
   return { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' }[daysAhead] ?? shortDate(date);
 }
