@@ -1,8 +1,9 @@
 import { LEGAL_PAGES } from '@tonight/rules/legalPages';
 
 import { matchedPair } from './support/chat.js';
-import { checkScreen, expect, test } from './support/index.js';
-import { button, signInByEmail } from './support/signUp.js';
+import { button, checkScreen, expect, test } from './support/index.js';
+import { reportsIn, sendReport } from './support/reports.js';
+import { signInByEmail } from './support/signUp.js';
 import { textMessage } from '../server/test/support/chat.js';
 import { makeClip } from '../server/test/support/clips.js';
 
@@ -11,9 +12,13 @@ test.use({ serverOptions: { env: { CONTACT_EMAIL: "o'neil@example.com" } } });
 const report = (reporter, { id }, rest) =>
   reporter.ok.post('/reports', { targetType: 'profile', targetId: id, reason: 'spam', ...rest });
 
-test('the You tab unblocks someone, and deletes the account once the server is back', async ({ server, open }) => {
+test('the You tab reports and unblocks someone blocked, and deletes the account once the server is back', async ({
+  server,
+  open,
+}) => {
   const ana = await server.member({ name: 'Ana Sample', bio: 'Late dinners, live jazz and long walks home.' });
-  await ana.ok.post('/blocks', { userId: (await server.member({ name: 'Ben' })).id });
+  const ben = await server.member({ name: 'Ben' });
+  await ana.ok.post('/blocks', { userId: ben.id });
   const page = await open(ana);
   await page.getByRole('tab', { name: 'You' }).click();
   await expect(page.getByText('Ana, 30')).toBeVisible();
@@ -22,6 +27,8 @@ test('the You tab unblocks someone, and deletes the account once the server is b
   await button(page, 'Blocked people').click();
   await expect(button(page, 'Unblock Ben')).toBeVisible();
   await checkScreen(page, 'blocked');
+  await sendReport(page, 'Report Ben');
+  expect(await reportsIn(server)).toEqual([{ targetType: 'profile', accusedId: ben.id }]);
   await button(page, 'Unblock Ben').click();
   await button(page, 'Yes, unblock').click();
   await expect(page.getByText('Nobody is blocked')).toBeVisible();

@@ -1,6 +1,6 @@
 import { bubble, composer, matchedPair, write } from './support/chat.js';
-import { checkScreen, expect, LISBON, test } from './support/index.js';
-import { button } from './support/signUp.js';
+import { LISBON, button, checkScreen, expect, test } from './support/index.js';
+import { reportsIn, sendReport } from './support/reports.js';
 import { groupOfThree, online } from '../server/test/support/chat.js';
 
 const ended = (page) => page.getByRole('heading', { name: 'This chat has ended' });
@@ -15,6 +15,12 @@ async function unreliableLink(page) {
   });
   await page.reload();
   return link;
+}
+
+async function chatOverUnreliableLink(server, open) {
+  const pair = await matchedPair(server);
+  const page = await open(pair.ana, { path: `/chat/${pair.chatId}` });
+  return { ...pair, page, link: await unreliableLink(page) };
 }
 
 test('Matches lists a chat with its unread count, and the two talk', async ({ server, open }) => {
@@ -96,9 +102,7 @@ test('a lost acknowledgement, three more queued and a restart give exactly four,
   server,
   open,
 }) => {
-  const { ana, bea, chatId } = await matchedPair(server);
-  const page = await open(ana, { path: `/chat/${chatId}` });
-  const link = await unreliableLink(page);
+  const { bea, chatId, page, link } = await chatOverUnreliableLink(server, open);
   await bea.say(chatId, 'Ready');
   await expect.poll(() => bea.socket.heard('message:state').length).toBe(1);
 
@@ -122,9 +126,7 @@ test('the server restarts with a chat open, and what is written before and after
   server,
   open,
 }) => {
-  const { ana, bea, chatId } = await matchedPair(server);
-  const page = await open(ana, { path: `/chat/${chatId}` });
-  const link = await unreliableLink(page);
+  const { bea, chatId, page, link } = await chatOverUnreliableLink(server, open);
   await expect(page.getByRole('heading', { name: 'Say hello' })).toBeVisible();
 
   link.cut = true;
@@ -137,6 +139,45 @@ test('the server restarts with a chat open, and what is written before and after
   await bea.say(chatId, 'After');
   await expect(button(page, "Options for Bea's message")).toHaveCount(2);
   for (const text of ['Before', 'While it was down', 'After']) await expect(bubble(page, text)).toBeVisible();
+});
+
+test('two tabs write while cut off and both close: nothing is lost', async ({ server, open }) => {
+  const { bea, chatId, page, link } = await chatOverUnreliableLink(server, open);
+  const other = await page.context().newPage();
+  await other.goto(page.url());
+  for (const each of [link, await unreliableLink(other)]) each.cut = true;
+  await Promise.all([page.reload(), other.reload()]);
+  for (const [tab, text] of [
+    [page, 'One'],
+    [other, 'Two'],
+    [page, 'Three'],
+  ])
+    await write(tab, text);
+  expect(await bea.reads(chatId)).toEqual([]);
+
+  await other.close();
+  link.cut = false;
+  await page.reload();
+  await expect.poll(() => bea.reads(chatId)).toEqual(['One', 'Two', 'Three']);
+});
+
+test('Report is at hand when blocking, when unmatching, and after being unmatched', async ({ server, open }) => {
+  const ways = {
+    'Block and report': (page) => button(page, 'Block Bea').click(),
+    'Report instead': (page) => button(page, 'Unmatch').click(),
+    'Report this person': (page, { bea, matchId }) => bea.ok.delete(`/matches/${matchId}`),
+  };
+  for (const [opener, reach] of Object.entries(ways)) {
+    const pair = await matchedPair(server);
+    const page = await open(pair.ana, { path: `/chat/${pair.chatId}` });
+    await button(page, 'Chat options').click();
+    await reach(page, pair);
+    await sendReport(page, opener);
+    await expect(page.getByRole('heading', { name: 'No matches yet' })).toBeVisible();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    expect(await reportsIn(server)).toContainEqual({ targetType: 'profile', accusedId: pair.bea.id });
+    expect((await pair.ana.ok.get('/blocks')).people).toHaveLength(opener === 'Block and report' ? 1 : 0);
+  }
 });
 
 test('a long group chat opens at its end, pages back, and loses a reported message', async ({ server, open }) => {
@@ -152,9 +193,7 @@ test('a long group chat opens at its end, pages back, and loses a reported messa
     .locator('xpath=ancestor::*[button][1]')
     .getByRole('button', { name: /^Options/ })
     .click();
-  await button(page, 'Report this message').click();
-  await page.getByRole('radio', { name: /Harassment/ }).click();
-  await button(page, 'Send report').click();
+  await sendReport(page, 'Report this message');
   await expect(page.getByText('Something rude')).toHaveCount(0);
   expect(await bea.reads(chatId)).toContain('Something rude');
 

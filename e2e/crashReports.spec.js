@@ -1,5 +1,4 @@
-import { test as base, expect, LISBON } from './support/index.js';
-import { button } from './support/signUp.js';
+import { LISBON, button, expect, test as base } from './support/index.js';
 import { startCrashReceiver } from '../server/test/support/crashReceiver.js';
 
 const test = base.extend({

@@ -1,26 +1,17 @@
-import { LISBON, expect, setLocationPermission, snap, test } from './support/index.js';
-import { addPhotos, button, enterBirthDate } from './support/signUp.js';
+import { LISBON, button, expect, setLocationPermission, snap, test } from './support/index.js';
+import { enterBirthDate, reachCityStep, signInWithCode } from './support/signUp.js';
 import { nightSwitch, radiusSlider } from './support/tonight.js';
 import { buildDemo } from '../server/demo/build.js';
-import { plainPhoto } from '../server/test/support/members.js';
 
 test.use({ serverOptions: { build: buildDemo } });
 
 test('in the demo, one person gets from Welcome to a match 50 km wide', async ({ open }) => {
   const page = await open(null, { at: LISBON });
-  await page.getByRole('textbox', { name: 'Email' }).fill('visitor@example.com');
-  await button(page, 'Send me a code').click();
-  const [code] = (await page.getByText(/Your code is/).innerText()).match(/\d{6}/);
-  await page.getByLabel('6-digit code').fill(code);
-  await button(page, 'Sign in').click();
+  const shownCode = async () => (await page.getByText(/Your code is/).innerText()).match(/\d{6}/)[0];
+  await signInWithCode(page, 'visitor@example.com', shownCode);
   await enterBirthDate(page, '1995-03-04');
   await button(page, "Yes, I'm 31").click();
-  await page.getByLabel('Name', { exact: true }).fill('Sample');
-  await page.getByRole('radio', { name: 'Woman' }).click();
-  await button(page, 'Continue').click();
-  await addPhotos(page, [await plainPhoto()]);
-  await expect(button(page, 'Photo 1')).toBeVisible();
-  await button(page, 'Continue').click();
+  await reachCityStep(page);
   await expect(page.getByLabel('City', { exact: true })).toHaveValue('Lisbon');
   await page.getByRole('checkbox', { name: 'Both' }).click();
   await snap(page, 'demo-city');

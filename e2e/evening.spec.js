@@ -1,6 +1,6 @@
 import { bubble, write } from './support/chat.js';
-import { checkScreen, expect, LISBON, test } from './support/index.js';
-import { button, cardOf, nightSwitch, outAt } from './support/tonight.js';
+import { LISBON, button, checkScreen, expect, test } from './support/index.js';
+import { cardOf, nightSwitch, outAt } from './support/tonight.js';
 
 const tab = (page, name) => page.getByRole('tab', { name });
 const banner = (page, text) => page.getByRole('status').getByRole('button', { name: text });

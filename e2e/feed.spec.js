@@ -1,7 +1,7 @@
 import { PHRASES } from '@tonight/rules/phrases';
 
-import { LISBON, checkScreen, expect, kmNorthOf, test } from './support/index.js';
-import { button, cardOf, outAt, radiusSlider, scrollFeedTo } from './support/tonight.js';
+import { LISBON, button, checkScreen, expect, kmNorthOf, test } from './support/index.js';
+import { cardOf, outAt, radiusSlider, scrollFeedTo } from './support/tonight.js';
 
 test('Acceptance check 5: Silver stays at 5 km, even when the request asks for 15', async ({ server, open }) => {
   const ana = await outAt(server, 'Ana', 0);

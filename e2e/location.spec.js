@@ -1,5 +1,5 @@
-import { checkScreen, expect, LISBON, moveTo, setLocationPermission, test } from './support/index.js';
-import { button, reachCityStep } from './support/signUp.js';
+import { LISBON, button, checkScreen, expect, moveTo, setLocationPermission, test } from './support/index.js';
+import { reachCityStep } from './support/signUp.js';
 
 const cityField = (page) => page.getByLabel('City', { exact: true });
 

@@ -19,13 +19,20 @@ const test = base.extend({
   serverOptions: ({ tiles }, use) => use({ env: { MAPBOX_TOKEN: 'pk.test', MAPBOX_URL: tiles.url } }),
 });
 
-test("the map draws Mapbox's tiles with their credits, and a tap moves the pin", async ({ server, open, tiles }) => {
+test("the map draws Mapbox's tiles with their credits and logo, and a tap moves the pin", async ({
+  server,
+  open,
+  tiles,
+}) => {
   const host = await server.member();
   const { path } = await hostPlan(server, host, LISBON);
   const page = await open(host, { path });
   await expect(page.locator('.leaflet-tile-loaded').first()).toBeVisible();
   expect(tiles.asked).toContain('/styles/v1/mapbox/streets-v12/tiles/256/14/7776/6278@2x?access_token=pk.test');
   for (const name of ['© Mapbox', '© OpenStreetMap']) await expect(page.getByRole('link', { name })).toBeVisible();
+  const logo = page.getByRole('link', { name: 'Mapbox', exact: true });
+  await expect(logo.locator('img')).toHaveJSProperty('naturalWidth', 264);
+  await logo.click({ trial: true });
   await checkScreen(page, 'plan-map');
 
   await page.getByRole('button', { name: 'Edit plan' }).click();

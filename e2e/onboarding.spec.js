@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
-import { checkScreen, expect, LISBON, plainPhoto, test } from './support/index.js';
-import { addPhotos, button, enterBirthDate, signInByEmail } from './support/signUp.js';
+import { LISBON, button, checkScreen, expect, plainPhoto, test } from './support/index.js';
+import { addPhotos, enterBirthDate, signInByEmail } from './support/signUp.js';
 
 const tonightTab = (page) => page.getByRole('tab', { name: 'Tonight' });
 

@@ -1,7 +1,7 @@
 import { PHRASES } from '@tonight/rules/phrases';
 
-import { checkScreen, expect, plainPhoto, test } from './support/index.js';
-import { button, cardOf, outAt } from './support/tonight.js';
+import { button, checkScreen, expect, plainPhoto, test } from './support/index.js';
+import { cardOf, outAt } from './support/tonight.js';
 
 test('Acceptance check 3: the 16th ping is refused with the reset message, and not stored', async ({
   server,

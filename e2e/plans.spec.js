@@ -1,5 +1,4 @@
-import { LISBON, checkScreen, expect, kmNorthOf, setLocationPermission, test } from './support/index.js';
-import { button } from './support/signUp.js';
+import { LISBON, button, checkScreen, expect, kmNorthOf, setLocationPermission, test } from './support/index.js';
 import { hostPlan, membersNamed } from '../server/test/support/plans.js';
 
 test('Acceptance check 8: A joins a plan for two, and B sees "Full"', async ({ server, open }) => {
@@ -106,4 +105,20 @@ test('with location denied plans are found by city; offline they are stale and c
   await button(page, 'Block Hugo').click();
   await button(page, 'Yes, block').click();
   await expect(page.getByText('Nobody else has a plan nearby yet')).toBeVisible();
+});
+
+test('the host cancels from the editor, whatever was typed there, and a guest has no editor', async ({
+  server,
+  open,
+}) => {
+  const [host, guest] = await Promise.all([server.member(), server.member()]);
+  const { path } = await hostPlan(server, host, LISBON, { guests: [guest] });
+  await expect(button(await open(guest, { path: `${path}/edit` }), 'Leave')).toBeVisible();
+
+  const page = await open(host, { path: `${path}/edit` });
+  await page.getByLabel('Title').fill('Second thoughts');
+  await button(page, 'Cancel plan').click();
+  await button(page, 'Yes, cancel it').click();
+  await expect(button(page, 'Cancelled')).toBeDisabled();
+  expect(await host.ok.get(path)).toMatchObject({ state: 'cancelled', title: 'Rooftop drinks' });
 });

@@ -1,5 +1,4 @@
-import { test as base, checkScreen, expect } from './support/index.js';
-import { button } from './support/signUp.js';
+import { button, checkScreen, expect, test as base } from './support/index.js';
 import { browseProvider, startProvider } from '../server/test/support/provider.js';
 
 const test = base.extend({

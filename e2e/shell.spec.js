@@ -1,5 +1,4 @@
-import { checkScreen, expect, LISBON, test } from './support/index.js';
-import { button } from './support/signUp.js';
+import { LISBON, button, checkScreen, expect, test } from './support/index.js';
 
 const tonightTab = (page) => page.getByRole('tab', { name: 'Tonight' });
 const storedKeys = (page) =>

@@ -1,6 +1,5 @@
 import { bubble, write } from './support/chat.js';
-import { LISBON, checkScreen, expect, matchUp, test } from './support/index.js';
-import { button } from './support/signUp.js';
+import { LISBON, button, checkScreen, expect, matchUp, test } from './support/index.js';
 import { membersNamed } from '../server/test/support/plans.js';
 import { formSquad } from '../server/test/support/squads.js';
 

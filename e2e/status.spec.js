@@ -1,7 +1,16 @@
 import { PHRASES } from '@tonight/rules/phrases';
 
-import { LISBON, checkScreen, expect, kmNorthOf, moveTo, setLocationPermission, test } from './support/index.js';
-import { button, cardOf, nightSwitch, outAt } from './support/tonight.js';
+import {
+  LISBON,
+  button,
+  checkScreen,
+  expect,
+  kmNorthOf,
+  moveTo,
+  setLocationPermission,
+  test,
+} from './support/index.js';
+import { cardOf, nightSwitch, outAt } from './support/tonight.js';
 import { roughPosition } from '../rules/grid.js';
 
 const statusOf = async (member) => (await member.ok.get('/me')).status;

@@ -1,5 +1,4 @@
-import { LISBON, checkScreen, expect, kmNorthOf, test } from './support/index.js';
-import { button } from './support/signUp.js';
+import { LISBON, button, checkScreen, expect, kmNorthOf, test } from './support/index.js';
 
 const slider = (page) => page.getByRole('slider');
 

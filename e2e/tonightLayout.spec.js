@@ -1,5 +1,5 @@
-import { LISBON, checkScreen, expect, test } from './support/index.js';
-import { button, nightSwitch, radiusSlider } from './support/tonight.js';
+import { LISBON, button, checkScreen, expect, test } from './support/index.js';
+import { nightSwitch, radiusSlider } from './support/tonight.js';
 import { buildDemo } from '../server/demo/build.js';
 
 test.use({ serverOptions: { build: buildDemo } });

@@ -1,6 +1,5 @@
 import { matchedPair } from './support/chat.js';
-import { checkScreen, expect, test } from './support/index.js';
-import { button } from './support/signUp.js';
+import { button, checkScreen, expect, test } from './support/index.js';
 import { makeClip, probeClip } from '../server/test/support/clips.js';
 
 const permissions = ['camera', 'microphone'];

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { button } from './signUp.js';
+import { button } from './button.js';
 
 export { matchedPair } from '../../server/test/support/chat.js';
 

@@ -12,6 +12,7 @@ import { signedInState } from './session.js';
 import { startTestServer } from '../../server/test/support/start.js';
 
 export { expect };
+export { button } from './button.js';
 export { matchUp, plainPhoto } from '../../server/test/support/members.js';
 export { kmNorthOf, LISBON } from '../../server/test/support/places.js';
 
@@ -43,18 +44,20 @@ export const test = base.extend({
 
   /**
    * Opens the app in a browser of its own, signed in as `member` if one is given. `at` allows location and sets it;
+   * `prepare(page)` runs before the app loads;
    * the other options are Playwright's for a context. An uncaught error in any page fails the test.
    */
   open: async ({ browser, server }, use) => {
     const contexts = [];
     const crashes = [];
-    await use(async (member, { path = '/', at, ...options } = {}) => {
+    await use(async (member, { path = '/', at, prepare, ...options } = {}) => {
       const storageState = member ? signedInState(server.url, member) : undefined;
       const context = await browser.newContext({ baseURL: `${server.url}/app/`, storageState, ...options });
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => crashes.push(error.stack ?? error.message));
       if (at) await moveTo(page, at);
+      await prepare?.(page);
       await page.goto(`.${path}`);
       return page;
     });
@@ -86,7 +89,9 @@ export async function snap(page, name) {
 export async function checkScreen(page, name) {
   if (name) await snap(page, name);
   await inBothThemes(page, async (theme) => {
-    const axe = new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']);
+    // Left to itself, the builder loads all of axe into the page twice for every check.
+    const axeSource = (await page.evaluate(() => 'axe' in window)) ? '/* loaded */' : undefined;
+    const axe = new AxeBuilder({ page, axeSource }).withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']);
     const { violations } = await axe.setLegacyMode().analyze();
     const faults = violations.flatMap(({ id, nodes }) =>
       nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),

@@ -1,17 +1,20 @@
 import { expect } from '@playwright/test';
 
+import { button } from './button.js';
 import { plainPhoto } from '../../server/test/support/members.js';
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
-
-/** From Welcome, with the code that really came by mail. */
-export async function signInByEmail(page, server, email) {
+/** From Welcome. `readCode` is called once the code has been sent. */
+export async function signInWithCode(page, email, readCode) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await button(page, 'Send me a code').click();
   await expect(page.getByRole('heading', { name: 'Enter your code' })).toBeVisible();
-  await page.getByLabel('6-digit code').fill(server.mailbox.codeFor(email.trim().toLowerCase()));
+  await page.getByLabel('6-digit code').fill(await readCode());
   await button(page, 'Sign in').click();
 }
+
+/** With the code that really came by mail. */
+export const signInByEmail = (page, server, email) =>
+  signInWithCode(page, email, () => server.mailbox.codeFor(email.trim().toLowerCase()));
 
 /** Fills in the age gate, as far as its question. */
 export async function enterBirthDate(page, date) {

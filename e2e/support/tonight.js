@@ -2,7 +2,6 @@ import { LISBON, kmNorthOf } from '../../server/test/support/places.js';
 
 export const nightSwitch = (page) => page.getByRole('switch', { name: 'Out tonight' });
 export const radiusSlider = (page) => page.getByRole('slider', { name: 'Radius' });
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const cardOf = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}, \\d\\d,`) });
 
 /** A member who is on, `km` north of the centre of Lisbon. */
