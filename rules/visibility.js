@@ -3,7 +3,7 @@
 // A person here is someone who is on:
 //   key                 an integer that is theirs alone
 //   offers, seeks       from `matchMasks`
-//   age, olderAt        their age, and the instant at which it goes up by one
+//   age, olderAt        their age, and the instant at which it goes up by one, or null
 //   minAge, maxAge      the ages that they want to see
 //   visibleUntil        the instant at which they stop being on
 //   ties                from `tiesOf`: whom they must not be shown, and their pings
@@ -82,8 +82,12 @@ export function pingStateOf(sent, received) {
   return PING_STATES[(sent ? SENT : 0) | (received ? RECEIVED : 0)];
 }
 
+export function pingStateIndex(viewer, other) {
+  return tieBetween(viewer, other) & (SENT | RECEIVED);
+}
+
 export function pingState(viewer, other) {
-  return PING_STATES[tieBetween(viewer, other) & (SENT | RECEIVED)];
+  return PING_STATES[pingStateIndex(viewer, other)];
 }
 
 /** The keys of those whose ping the viewer hasn't answered. */

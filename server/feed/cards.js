@@ -1,6 +1,6 @@
-import { chordSquared, kmOfChordSquared, shownKm } from '@tonight/rules/grid';
+import { kmOfChordSquared, shownKm } from '@tonight/rules/grid';
 import { WIDEST_RADIUS_KM } from '@tonight/rules/tiers';
-import { PING_STATES, ageAt, pingState } from '@tonight/rules/visibility';
+import { PING_STATES, ageAt, pingStateIndex } from '@tonight/rules/visibility';
 import { z } from 'zod';
 
 import { thumbnailLink } from '../photos/links.js';
@@ -19,42 +19,52 @@ export const cardReply = z.strictObject({
   ping: z.enum(PING_STATES),
 });
 
+/** Through bytes, to get one flat string in place of a chain of slices. */
+const flat = (ascii) => Buffer.from(ascii, 'latin1').toString('latin1');
+
 // A card is a part that every viewer shares, kept as JSON text, and one of these endings. Index 0 is a visitor's.
 const ENDINGS = Array.from({ length: WIDEST_RADIUS_KM * 2 + 1 }, (_, halfKms) =>
-  Object.fromEntries(
-    PING_STATES.map((ping) => [ping, JSON.stringify({ distanceKm: halfKms / 2 || null, ping }).slice(1)]),
-  ),
+  PING_STATES.map((ping) => {
+    const ending = halfKms ? { visiting: null, distanceKm: halfKms / 2, ping } : { distanceKm: null, ping };
+    return flat(`,${JSON.stringify(ending).slice(1)}`);
+  }),
 );
 
-function sharedPart(app, person, age, now) {
+function sharedPart(app, { region, index }, now) {
+  if (region.cardsHour !== linkHour(now)) {
+    region.cards.fill('');
+    region.cardsHour = linkHour(now);
+  }
+  if (region.cards[index].length > 0) return region.cards[index];
+
+  const person = region.people[index];
   const { id, firstName, intents, note, visiting } = person;
   const photoUrl = thumbnailLink(app, person.photoKey, now);
-  const json = asciiJson({ id, firstName, age, photoUrl, intents, note, visiting });
-  // Through bytes, to get one flat string in place of a chain of slices.
-  return Buffer.from(`,${json.slice(0, -1)},`, 'latin1').toString('latin1');
+  const json = asciiJson({
+    id,
+    firstName,
+    age: ageAt(person, now),
+    photoUrl,
+    intents,
+    note,
+    ...(visiting && { visiting }),
+  });
+  const card = flat(`,${json.slice(0, -1)}`);
+  // One whose age is about to change isn't kept.
+  if (!(now < person.olderAt)) region.cards[index] = card;
+  return card;
 }
 
-/** The JSON array of these people's cards, as the viewer sees them. */
-export function cardsJson(app, viewer, people, now) {
-  const hourStamp = linkHour(now) * 256;
-  // A pass of its own lets the processor fetch all of these people from memory at once.
-  for (const person of people) {
-    const stamp = hourStamp + ageAt(person, now);
-    if (person.cardStamp === stamp && person.card.length > 0) continue;
-    person.card = sharedPart(app, person, ageAt(person, now), now);
-    person.cardStamp = stamp;
-  }
-
+/** The JSON array of the cards of those `found`, each `{ region, index, squaredKm }`, as the viewer sees them. */
+export function cardsJson(app, viewer, found, now) {
+  // A pass of its own lets the processor fetch all of these cards from memory at once.
+  const shared = found.map((one) => sharedPart(app, one, now));
   let json = '';
-  let spot = null;
-  let endings;
-  for (const person of people) {
-    if (person.spot !== spot) {
-      spot = person.spot;
-      endings = ENDINGS[person.visiting ? 0 : shownKm(kmOfChordSquared(chordSquared(viewer.spot, spot))) * 2];
-    }
-    json += json ? person.card : person.card.slice(1);
-    json += endings[pingState(viewer, person)];
+  for (let at = 0; at < found.length; at++) {
+    const { region, index, squaredKm } = found[at];
+    const endings = ENDINGS[region.isVisitor(index) ? 0 : shownKm(kmOfChordSquared(squaredKm)) * 2];
+    json += at ? shared[at] : shared[at].slice(1);
+    json += endings[pingStateIndex(viewer, region.glimpse(index))];
   }
   return `[${json}]`;
 }

@@ -3,7 +3,9 @@ import { LIMITS } from '@tonight/rules/limits';
 import { WIDEST_RADIUS_KM } from '@tonight/rules/tiers';
 import { canSee } from '@tonight/rules/visibility';
 
-import { RECORD, SPOT, glimpseOf, squaredKmToSpot } from './region.js';
+import { CENSUS_DOUBLES, CENSUS_POINT } from './model/census.js';
+import { LOWEST_RANK } from './model/records.js';
+import { squaredKmTo } from './model/region.js';
 
 const RING_EDGES = Float64Array.from({ length: WIDEST_RADIUS_KM + 1 }, (_, km) => chordSquaredOfKm(km));
 const FULL = LIMITS.countPerKm;
@@ -20,30 +22,28 @@ function hasRingToFill(region, origin, perKm) {
   return false;
 }
 
-function countPeople({ spots, records }, viewer, now, perKm) {
-  const { spot: origin, seeks } = viewer;
-  for (let spot = 0; spot < spots.length; spot += SPOT.size) {
-    if ((spots[spot + SPOT.offers] & seeks) === 0) continue;
-    const ring = ringAt(squaredKmToSpot(origin, spots, spot));
-    if (ring >= perKm.length) continue;
-    const end = (spots[spot + SPOT.end] | 0) * RECORD.size;
-    for (let at = (spots[spot + SPOT.start] | 0) * RECORD.size; at < end && perKm[ring] < FULL; at += RECORD.size) {
-      if ((records[at + RECORD.offers] & seeks) !== 0 && canSee(viewer, glimpseOf(records, at), now)) perKm[ring]++;
-    }
+function countPeople(region, viewer, now, perKm) {
+  const { doubles, people } = region;
+  // From a year younger, since a birthday may have come.
+  const start = region.firstFrom(0, people.length, viewer.minAge - 1, LOWEST_RANK);
+  for (let index = start; index < people.length && region.groupAt(index) <= viewer.maxAge; index++) {
+    const ring = ringAt(squaredKmTo(viewer.spot, doubles, index * CENSUS_DOUBLES + CENSUS_POINT));
+    if (ring >= perKm.length || perKm[ring] === FULL || !canSee(viewer, region.glimpse(index), now)) continue;
+    if (++perKm[ring] === FULL && !hasRingToFill(region, viewer.spot, perKm)) return;
   }
 }
 
 function countRegions(regions, viewer, now, perKm) {
   for (const region of regions) {
-    if ((region.offers & viewer.seeks) === 0 || !hasRingToFill(region, viewer.spot, perKm)) continue;
+    if (!hasRingToFill(region, viewer.spot, perKm)) continue;
     if (region.parts) countRegions(region.parts, viewer, now, perKm);
     else countPeople(region, viewer, now, perKm);
   }
 }
 
 /** How many people each kilometre of radius adds to the viewer's grid, up to the cap. */
-export function countsPerKm(atlas, viewer, { radiusKm, now }) {
+export function countsPerKm(census, viewer, { radiusKm, now }) {
   const perKm = new Array(radiusKm).fill(0);
-  countRegions(atlas.regionsAround(viewer.spot, radiusKm), viewer, now, perKm);
+  countRegions(census.regionsAround(viewer, radiusKm), viewer, now, perKm);
   return perKm;
 }

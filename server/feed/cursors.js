@@ -1,6 +1,6 @@
 import { createCipheriv, createDecipheriv } from 'node:crypto';
 
-import { scatter } from './person.js';
+import { scatter } from './model/person.js';
 import { invalid } from '../platform/refusal.js';
 
 const BLOCK_BYTES = 16;

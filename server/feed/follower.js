@@ -1,6 +1,6 @@
 import { setTimeout as pause, setImmediate as nextTurn } from 'node:timers/promises';
 
-import { People } from './people.js';
+import { People } from './model/people.js';
 import { Refusal } from '../platform/refusal.js';
 
 const LOAD_BATCH = 1000;

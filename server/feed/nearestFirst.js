@@ -2,11 +2,12 @@ import { chordSquaredOfKm } from '@tonight/rules/grid';
 import { canSee } from '@tonight/rules/visibility';
 import FlatQueue from 'flatqueue';
 
-import { MOST_IN_A_REGION } from './atlas.js';
-import { RECORD, SPOT, glimpseOf, indexOfRank, rankOf, squaredKmToSpot } from './region.js';
+import { GRID_INTS, MOST_IN_A_GRID_REGION, SPOT } from './model/gridRegion.js';
+import { INT, rankOf } from './model/records.js';
+import { squaredKmTo } from './model/region.js';
 
 const TIE_BREAKS = 1024;
-const TABLE_SIZE = MOST_IN_A_REGION * SPOT.size;
+const TABLE_SIZE = MOST_IN_A_GRID_REGION * SPOT.size;
 // It holds whole numbers only: a region is `~index` in the walk's list, a spot is `index * TABLE_SIZE + offset`.
 const queue = new FlatQueue();
 
@@ -49,7 +50,7 @@ class Walk {
     const { spots } = this.regions[index];
     for (let at = 0; at < spots.length; at += SPOT.size) {
       if ((spots[at + SPOT.offers] & seeks) === 0) continue;
-      const squaredKm = squaredKmToSpot(origin, spots, at);
+      const squaredKm = squaredKmTo(origin, spots, at + SPOT.point);
       const east = origin.x * spots[at + SPOT.y] > origin.y * spots[at + SPOT.x] ? 1 : 0;
       const place = placeAt(squaredKm) + ((spots[at + SPOT.tieBreak] | east) ^ (turn & 511));
       if (squaredKm <= this.reach && place >= this.from) queue.push(index * TABLE_SIZE + at, place);
@@ -59,22 +60,23 @@ class Walk {
   /** Returns true on meeting someone for whom the page has no room. */
   takeFromSpot(entry, place, afterOrder, count) {
     const { viewer, found, now } = this;
-    const { spots, records, people } = this.regions[(entry / TABLE_SIZE) | 0];
-    const start = spots[(entry % TABLE_SIZE) + SPOT.start] | 0;
-    const end = spots[(entry % TABLE_SIZE) + SPOT.end] | 0;
-    const spotId = records[start * RECORD.size + RECORD.spotId];
-    let index = indexOfRank(records, start, end, spotId, (viewer.turn + afterOrder + 1) | 0);
+    const region = this.regions[(entry / TABLE_SIZE) | 0];
+    const { spots, ints } = region;
+    const at = entry % TABLE_SIZE;
+    const start = spots[at + SPOT.start] | 0;
+    const end = spots[at + SPOT.end] | 0;
+    const squaredKm = squaredKmTo(viewer.spot, spots, at + SPOT.point);
+    let index = region.firstFrom(start, end, region.groupAt(start), (viewer.turn + afterOrder + 1) | 0);
 
     for (let left = end - start; left > 0; left--, index++) {
       if (index === end) index = start;
-      const at = index * RECORD.size;
-      if ((records[at + RECORD.offers] & viewer.seeks) === 0) continue;
-      const other = glimpseOf(records, at);
+      if ((ints[index * GRID_INTS + INT.offers] & viewer.seeks) === 0) continue;
+      const other = region.glimpse(index);
       const order = turnOrder(other.key, viewer);
       if (order <= afterOrder) break;
       if (!canSee(viewer, other, now)) continue;
       if (found.length === count) return true;
-      found.push(people[index]);
+      found.push({ region, index, squaredKm });
       this.place = place;
       this.order = order;
     }
@@ -83,8 +85,8 @@ class Walk {
 }
 
 /**
- * Up to `count` people whom the viewer can see within the radius, nearest first, from just past `after`.
- * `next` is the `after` of the following page, or null if there is none.
+ * Up to `count` people whom the viewer can see within the radius, nearest first, from just past `after`. Each is
+ * found as `{ region, index, squaredKm }`. `next` is the `after` of the following page, or null if there is none.
  */
 export function nearestFirst(atlas, viewer, query) {
   const walk = new Walk(viewer, query);
@@ -98,8 +100,8 @@ export function nearestFirst(atlas, viewer, query) {
       if (parts) walk.queueRegions(parts);
       else walk.queueSpots(~entry);
     } else if (walk.takeFromSpot(entry, place, place === walk.from ? query.after.order : -1, query.count)) {
-      return { people: walk.found, next: { place: walk.place, order: walk.order } };
+      return { found: walk.found, next: { place: walk.place, order: walk.order } };
     }
   }
-  return { people: walk.found, next: null };
+  return { found: walk.found, next: null };
 }

@@ -28,5 +28,6 @@ export function pingedYou(people, viewer, now) {
   return unansweredKeys(viewer)
     .flatMap((key) => people.withKey(key) ?? [])
     .filter((other) => isShown(viewer, other, -1, now))
-    .sort((a, b) => chordSquared(viewer.spot, a.spot) - chordSquared(viewer.spot, b.spot));
+    .map((other) => people.asFound(other, viewer))
+    .sort((a, b) => a.squaredKm - b.squaredKm);
 }

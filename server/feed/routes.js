@@ -32,21 +32,21 @@ export default async function feedRoutes(app) {
     const now = clockMs();
     const radiusKm = clampRadius(query.radiusKm ?? viewer.radiusKm, tierAt(viewer, now));
     const after = query.cursor ? cursors.open(query.cursor, viewer) : null;
-    const { people, next } = nearestFirst(feed.people.atlas, viewer, { radiusKm, after, count: LIMITS.feedPage, now });
+    const { found, next } = nearestFirst(feed.people.atlas, viewer, { radiusKm, after, count: LIMITS.feedPage, now });
     const nextCursor = next && `"${cursors.seal(next, viewer)}"`;
-    const cards = cardsJson(app, viewer, people, now);
+    const cards = cardsJson(app, viewer, found, now);
     sendAsciiJson(reply, `{"radiusKm":${radiusKm},"people":${cards},"nextCursor":${nextCursor}}`);
   });
 
   app.get('/feed/counts', { config, schema: countsSchema }, ({ viewer }) => {
     const now = clockMs();
-    return { perKm: countsPerKm(feed.people.atlas, viewer, { radiusKm: maxRadiusOf(viewer, now), now }) };
+    return { perKm: countsPerKm(feed.people.census, viewer, { radiusKm: maxRadiusOf(viewer, now), now }) };
   });
 
   app.get('/pings', { config, schema: pingedYouSchema }, ({ viewer }, reply) => {
     const now = clockMs();
-    const people = pingedYou(feed.people, viewer, now).slice(0, LIMITS.pingedYou);
-    sendAsciiJson(reply, `{"people":${cardsJson(app, viewer, people, now)}}`);
+    const found = pingedYou(feed.people, viewer, now).slice(0, LIMITS.pingedYou);
+    sendAsciiJson(reply, `{"people":${cardsJson(app, viewer, found, now)}}`);
   });
 
   sockets.on('feed:watch', watchSchema, async ({ withinKm }, socket) => {

@@ -10,5 +10,7 @@ export function sendAsciiJson(reply, json) {
   // That skips the reply's schema, so tests send it back through.
   if (reply.server.settings?.checkReplies) return void reply.send(JSON.parse(Buffer.from(json, 'latin1')));
   reply.header('content-type', 'application/json; charset=utf-8').header('content-length', json.length).hijack();
-  reply.raw.writeHead(200, reply.getHeaders()).end(json, 'latin1');
+  // Requests that shared a catch-up are all worked out first and then all written, since each write to a socket
+  // empties the processor's caches.
+  Promise.resolve().then(() => reply.raw.writeHead(200, reply.getHeaders()).end(json, 'latin1'));
 }

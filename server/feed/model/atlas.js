@@ -1,29 +1,25 @@
-import { Region } from './region.js';
-
 const WIDEST_METRES = 2 ** 18;
-export const MOST_IN_A_REGION = 160;
 
 const cubeId = (i, j, k) => ((i & 255) << 16) | ((j & 255) << 8) | (k & 255);
 const step = (km, sideMetres) => Math.floor((km * 1000) / sideMetres);
 const cubeOf = ({ x, y, z }, side) => cubeId(step(x, side), step(y, side), step(z, side));
-const cellsDiffer = ({ people }) => people[0].spot.cell !== people.at(-1).spot.cell;
 
-function partFor(region, spot) {
-  const sideMetres = region.sideMetres / 2;
+function partFor(parent, spot) {
+  const sideMetres = parent.sideMetres / 2;
   const cube = cubeOf(spot, sideMetres);
-  if (!region.parts.some((part) => part.cube === cube)) region.parts.push(new Region(cube, sideMetres, region));
-  return region.parts.find((part) => part.cube === cube);
+  for (const part of parent.parts) if (part.cube === cube) return part;
+  parent.parts.push(new parent.constructor({ cube, sideMetres, parent }));
+  return parent.parts.at(-1);
 }
 
 function settle(person, region) {
   region.include(person);
   if (region.parts) return settle(person, partFor(region, person.spot));
-  region.insert(person);
-  if (region.people.length <= MOST_IN_A_REGION || !cellsDiffer(region)) return;
+  region.insert(person, region.indexOf(person));
+  if (!region.isCrowded) return;
 
-  const { people } = region;
-  Object.assign(region, { parts: [], people: [], records: [] });
-  for (const each of people) settle(each, region);
+  region.parts = [];
+  for (const each of region.takeAll()) settle(each, region);
 }
 
 /**
@@ -32,6 +28,11 @@ function settle(person, region) {
  */
 export class Atlas {
   #widest = new Map();
+  #Region;
+
+  constructor(Region) {
+    this.#Region = Region;
+  }
 
   /** The widest regions that may hold anyone within `km` of a point. */
   regionsAround({ x, y, z }, km) {
@@ -49,14 +50,21 @@ export class Atlas {
 
   add(person) {
     const cube = cubeOf(person.spot, WIDEST_METRES);
-    if (!this.#widest.has(cube)) this.#widest.set(cube, new Region(cube, WIDEST_METRES, null));
+    if (!this.#widest.has(cube)) {
+      this.#widest.set(cube, new this.#Region({ cube, sideMetres: WIDEST_METRES, parent: null }));
+    }
     settle(person, this.#widest.get(cube));
   }
 
+  regionOf({ spot }) {
+    let region = this.#widest.get(cubeOf(spot, WIDEST_METRES));
+    while (region.parts) region = partFor(region, spot);
+    return region;
+  }
+
   remove(person) {
-    let region = this.#widest.get(cubeOf(person.spot, WIDEST_METRES));
-    while (region.parts) region = partFor(region, person.spot);
-    region.remove(person);
+    let region = this.regionOf(person);
+    region.remove(region.indexOf(person));
 
     // Everyone offers something, so a region that offers nothing is empty.
     for (; region.parent; region = region.parent) {

@@ -43,20 +43,24 @@ class Spot {
   }
 }
 
+/** A member's age, and the instant at which it goes up if that comes while they are on. */
+function ageOf({ birthDate, timezone, visibleUntil }, now) {
+  // Every zone is within a day of UTC, so zone arithmetic is needed only around a birthday.
+  const age = ageOn(birthDate, utcDate(now - DAY_MS));
+  if (ageOn(birthDate, utcDate(visibleUntil + DAY_MS)) === age) return { age, olderAt: null };
+  const olderAt = instantAt(dateOfTurning(birthDate, age + 1), 0, timezone);
+  if (olderAt <= now) return { age: age + 1, olderAt: null };
+  return { age, olderAt: olderAt < visibleUntil ? olderAt : null };
+}
+
 /** A member who is on, from their row of `feed_people`, in the shape that the visibility rule reads. */
 export function personOfRow(row, now) {
-  // Every zone is within a day of UTC, so zone arithmetic is needed only around a birthday.
-  const age = ageOn(row.birthDate, utcDate(now - DAY_MS));
-  const birthdayIsNear = ageOn(row.birthDate, utcDate(row.visibleUntil + DAY_MS)) > age;
+  const { age, olderAt } = ageOf(row, now);
   const { offers, seeks } = matchMasks(row);
-
-  // What a page reads comes first, to share cache lines.
   return {
-    card: '',
-    cardStamp: 0,
     key: row.key,
     age,
-    olderAt: birthdayIsNear ? instantAt(dateOfTurning(row.birthDate, age + 1), 0, row.timezone) : null,
+    olderAt,
     spot: new Spot(row.cell, row.visiting),
     visiting: row.visiting,
     minAge: row.minAge ?? ADULT_AGE,

@@ -1,13 +1,17 @@
+import { chordSquared } from '@tonight/rules/grid';
 import FlatQueue from 'flatqueue';
 
 import { Atlas } from './atlas.js';
+import { Census } from './census.js';
+import { GridRegion } from './gridRegion.js';
 import { personOfRow } from './person.js';
 
 const tokenHashesOf = ({ tokenHashes }) => tokenHashes?.split(' ') ?? [];
 
 /** The read model: everyone who is on. A change replaces a person, so the old one still shows how things were. */
 export class People {
-  atlas = new Atlas();
+  atlas = new Atlas(GridRegion);
+  census = new Census();
   #byId = new Map();
   #byKey = [];
   #byToken = new Map();
@@ -29,8 +33,15 @@ export class People {
     return this.#byToken.get(tokenHash);
   }
 
+  /** Someone as a search by this viewer would give them. */
+  asFound(person, viewer) {
+    const region = this.atlas.regionOf(person);
+    return { region, index: region.indexOf(person), squaredKm: chordSquared(viewer.spot, person.spot) };
+  }
+
   #remove(person) {
     this.atlas.remove(person);
+    this.census.remove(person);
     this.#byId.delete(person.id);
     delete this.#byKey[person.key];
     for (const hash of tokenHashesOf(person)) this.#byToken.delete(hash);
@@ -44,6 +55,7 @@ export class People {
 
     const after = personOfRow(row, now);
     this.atlas.add(after);
+    this.census.add(after);
     this.#byId.set(after.id, after);
     this.#byKey[after.key] = after;
     for (const hash of tokenHashesOf(after)) this.#byToken.set(hash, after);
