@@ -18,7 +18,6 @@ $$;
 create index plans_by_small_cube on plans (cube_of(x, y, z, 5), starts_at, id, x, y, z) where not cancelled;
 create index plans_by_large_cube on plans (cube_of(x, y, z, 50), starts_at, id, x, y, z) where not cancelled;
 create index plans_by_category on plans (cube_of(x, y, z, 50), category, starts_at, id, x, y, z) where not cancelled;
-analyze plans;
 
 -- Who may see a plan: every read and write goes through this. It gives the first `most` of `ids` that the viewer may see,
 -- in that order. `seats` has one entry a seat, in order of joining, which is null where the viewer may not see who sits there.
