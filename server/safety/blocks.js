@@ -35,13 +35,21 @@ export async function liftBlock(app, blockerId, blockedId) {
 
 const LATEST_FIRST = { place: sql`epoch_ms(created_at)`, idColumn: 'blockedId', direction: 'desc' };
 
+// Otherwise blocking back would show the name and photo of someone who has hidden from the member.
+const NOT_IN_REPLY = sql`not exists (
+  select from blocks earlier
+  where earlier.blocker_id = blocks.blocked_id and earlier.blocked_id = blocks.blocker_id
+    and earlier.created_at < blocks.created_at offset 0
+)`;
+
 const blockedPage = pagedQuery(LATEST_FIRST, (db, { blockerId }) =>
   db
     .selectFrom('blocks')
     .innerJoin('listedMembers', 'listedMembers.id', 'blocks.blockedId')
     .select(['id', 'name', 'photoKeys'])
     .where('blockerId', '=', blockerId)
-    .where('createdAt', '>', sql.lit('epoch')),
+    .where('createdAt', '>', sql.lit('epoch'))
+    .where(NOT_IN_REPLY),
 );
 
 export async function blockedBy(app, blockerId, cursor) {

@@ -44,6 +44,17 @@ test('the blocked list shows only whom you blocked, and unblocking restores neit
   assert.equal((await ana.ok.get(`/people/${ben.id}`)).ping, 'none');
 });
 
+test('blocking back shows nothing of the blocker until they unblock', async () => {
+  const [ana, ben] = await crowd(2);
+  const listOf = async (member) => (await member.ok.get('/blocks')).people.map(({ id }) => id);
+  await ana.ok.post('/blocks', { userId: ben.id });
+  server.clock.advance(1000);
+  await ben.ok.post('/blocks', { userId: ana.id });
+  assert.deepEqual([await listOf(ana), await listOf(ben)], [[ben.id], []]);
+  await ana.ok.delete(`/blocks/${ben.id}`);
+  assert.deepEqual(await listOf(ben), [ana.id]);
+});
+
 test('three different reporters suspend, even at the same moment; one reporter three times does not', async () => {
   const at = freshPlace();
   const [accused, onlooker, ...reporters] = await crowd(5, { at });
