@@ -62,12 +62,15 @@ export function messagesShownIn(db, { id, kind, viewerId, historyAfter }, { bySe
   );
 }
 
-/** The ids of everyone who is to hear of a message, its sender included. */
-export async function audienceOf(db, { chatId, senderId, sentAt }) {
-  const seats = await viewersOf(db, chatId)
+const audienceRows = preparedQuery((db, { chatId, senderId, sentAt }) =>
+  viewersOf(db, chatId)
     .select('viewerId')
     .where('historyAfter', '<', sentAt)
-    .where(notHidden(sql.ref('chat.viewerId'), senderId))
-    .execute();
+    .where(notHidden(sql.ref('chat.viewerId'), senderId)),
+);
+
+/** The ids of everyone who is to hear of a message, its sender included. */
+export async function audienceOf(db, message) {
+  const seats = await audienceRows(db, message);
   return seats.map(({ viewerId }) => viewerId);
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { joinedSeats } from './visibility.js';
+import { preparedQuery } from '../platform/database/prepared.js';
 import { afterCommit } from '../platform/database/transaction.js';
 import { notHidden } from '../profiles/people.js';
 
@@ -9,13 +10,16 @@ export function tellSquadsChanged(app, tx, memberIds) {
   afterCommit(tx, () => app.sockets.tell(memberIds.filter(Boolean), 'squad:changed'));
 }
 
-/** Who is to hear of something about `subjectId`: the squad's members, less any from whom that person is hidden. */
-export async function listenersOf(tx, squadId, subjectId) {
-  const seats = await joinedSeats(tx)
+const listenerRows = preparedQuery((db, { squadId, subjectId }) =>
+  joinedSeats(db)
     .select('userId')
     .where('squadId', '=', squadId)
-    .where(notHidden(sql.ref('seat.userId'), subjectId))
-    .execute();
+    .where(notHidden(sql.ref('seat.userId'), subjectId)),
+);
+
+/** Who is to hear of something about `subjectId`: the squad's members, less any from whom that person is hidden. */
+export async function listenersOf(tx, squadId, subjectId) {
+  const seats = await listenerRows(tx, { squadId, subjectId });
   return seats.map(({ userId }) => userId);
 }
 
