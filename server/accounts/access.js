@@ -11,7 +11,7 @@ import { PHRASES } from '@tonight/rules/phrases';
 import { tierAt } from '@tonight/rules/tiers';
 
 import { bearerToken, hashOfToken } from './sessions.js';
-import { PREPARED } from '../platform/database/prepared.js';
+import { preparedQuery } from '../platform/database/prepared.js';
 import { Refusal, notFound } from '../platform/refusal.js';
 import { sameSecret } from '../platform/secrets.js';
 
@@ -27,21 +27,22 @@ export const suspended = (by) => new Refusal(403, 'suspended', SUSPENSION_SENTEN
 
 export const isModerator = (app, { email }) => app.settings.moderatorEmails.includes(email);
 
-/** The account behind a token, with its tier as of now. Throws unless it has the access asked for. */
-export async function memberOfToken(app, token, access = 'member') {
-  if (!token || typeof token !== 'string') throw signedOut();
-  const now = app.clock.now();
-  const member = await app.db
+const accountOfToken = preparedQuery((db, { tokenHash, now }) =>
+  db
     .selectFrom('sessions')
     .innerJoin('accounts', 'accounts.id', 'sessions.userId')
     .select(['id', 'email', 'step', 'timezone', 'suspendedAt', 'suspendedBy', 'goldUntil', 'platinumUntil'])
     .select(['tokenHash', 'expiresAt as sessionEndsAt'])
-    .where('tokenHash', '=', hashOfToken(token))
+    .where('tokenHash', '=', tokenHash)
     .where('expiresAt', '>', now)
-    .where('deletedAt', 'is', null)
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
+    .where('deletedAt', 'is', null),
+);
 
+/** The account behind a token, with its tier as of now. Throws unless it has the access asked for. */
+export async function memberOfToken(app, token, access = 'member') {
+  if (!token || typeof token !== 'string') throw signedOut();
+  const now = app.clock.now();
+  const [member] = await accountOfToken(app.db, { tokenHash: hashOfToken(token), now });
   if (!member) throw signedOut();
   if (member.suspendedAt && access !== 'anyAccount') throw suspended(member.suspendedBy);
   if (access === 'moderator' && !isModerator(app, member)) {

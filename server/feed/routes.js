@@ -1,5 +1,5 @@
 import { LIMITS } from '@tonight/rules/limits';
-import { radiusQueryField } from '@tonight/rules/schemas/fields';
+import { blankAsMissing, radiusQueryField } from '@tonight/rules/schemas/fields';
 import { clampRadius, tierAt } from '@tonight/rules/tiers';
 import { z } from 'zod';
 
@@ -11,7 +11,6 @@ import { maxRadiusOf, pingedYou } from './reach.js';
 import { sendAsciiJson } from '../platform/asciiJson.js';
 
 const config = { access: 'on' };
-const blankAsMissing = (field) => z.preprocess((value) => value || undefined, field.optional());
 
 export const feedSchema = {
   querystring: z.object({ radiusKm: blankAsMissing(radiusQueryField), cursor: z.string().max(100).optional() }),

@@ -5,19 +5,17 @@ import pg from 'pg';
 
 const MARK = '/* prepared */';
 
-/** For `modifyEnd` on a query of fixed text and named columns that takes longer to plan than to run. Each connection keeps its plan. */
-export const PREPARED = sql.raw(MARK);
-
 const slots = new Proxy({}, { get: (_, name) => Symbol(name) });
 
 /**
- * Also builds the text only once, which can cost more than running it. `build(db, slots)` gets a stand-in for each
- * named value, so it can't look at one. The result takes `(db, values)` and gives the rows.
+ * For a query of fixed text and named columns that takes longer to build and plan than to run. It is built once, and
+ * each connection keeps its plan. `build(db, slots)` gets a stand-in for each named value, so it can't look at one.
+ * The result takes `(db, values)` and gives the rows.
  */
 export function preparedQuery(build) {
   let compiled;
   return async (db, values) => {
-    compiled ??= build(db, slots).modifyEnd(PREPARED).compile();
+    compiled ??= build(db, slots).modifyEnd(sql.raw(MARK)).compile();
     const parameters = compiled.parameters.map((value) =>
       typeof value === 'symbol' ? values[value.description] : value,
     );
