@@ -15,7 +15,7 @@ export function OwnCard({ me: { profile, age, tier } }) {
   return (
     <Card>
       <View style={styles.top}>
-        <Avatar url={profile.photoUrls[0]} label="Your photo" size={88} />
+        <Avatar url={profile.photoUrls[0]} label="Your photo" size={72} />
         <View style={styles.words}>
           <Text variant="eyebrow">{TIERS[tier].label}</Text>
           <View accessible role="group" aria-label={`${firstName}, ${age}`} style={styles.name}>
