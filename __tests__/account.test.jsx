@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 
-import { openApp, press, server } from './support';
+import { freshPlace, matchUp, openApp, press, server } from './support';
 import { keychain } from './support/phone';
 
 const { neighbour: provider, browseProvider } = globalThis.backend;
@@ -42,6 +42,19 @@ test('a provider sign-in finishes even if the system ended the app meanwhile', a
 
   await openApp(null, { path: link.replace('tonight:/', '') });
   expect(await screen.findByText('When were you born?')).toBeOnTheScreen();
+});
+
+test('someone who has blocked the member can be reported from Past matches', async () => {
+  const at = freshPlace();
+  const [ana, ben] = [await server.member({ name: 'Ana', at }), await server.member({ name: 'Ben', at })];
+  await matchUp(ana, ben);
+  await ben.ok.post('/blocks', { userId: ana.id });
+  await openApp(ana, { path: '/past-matches' });
+  await press('Report Ben');
+  await press('Spam', 'radio');
+  await press('Send report');
+  await screen.findByText('No past matches');
+  expect((await ana.ok.get('/matches/past')).people).toEqual([]);
 });
 
 test('the You tab unblocks, opens the legal pages and signs out', async () => {

@@ -12,6 +12,25 @@ test.use({ serverOptions: { env: { CONTACT_EMAIL: "o'neil@example.com" } } });
 const report = (reporter, { id }, rest) =>
   reporter.ok.post('/reports', { targetType: 'profile', targetId: id, reason: 'spam', ...rest });
 
+test('a match who blocks the member is reported from Past matches, and the moderator reads their messages', async ({
+  server,
+  open,
+}) => {
+  const { ana, bea, chatId } = await matchedPair(server);
+  await bea.say(chatId, 'A sample of something nasty');
+  await bea.ok.post('/blocks', { userId: ana.id });
+  const page = await open(ana, { path: '/you' });
+  await page.getByText('Past matches').click();
+  await expect(button(page, 'Report Bea')).toBeVisible();
+  await checkScreen(page, 'past-matches');
+  await sendReport(page, 'Report Bea');
+  await expect(page.getByText('No past matches')).toBeVisible();
+
+  const queue = await open(await server.member({ email: 'moderator@example.com', step: 'age' }), { path: '/moderation' });
+  await expect(queue.getByText('A sample of something nasty')).toBeVisible();
+  await checkScreen(queue, 'report-with-messages');
+});
+
 test('the You tab reports and unblocks someone blocked, and deletes the account once the server is back', async ({
   server,
   open,

@@ -61,6 +61,7 @@ const READS = {
   squad: [inSquad, '/squads', "Who's coming", "You can make changes once you're back online."],
   subscription: [at('/subscription'), '/config', "Purchases aren't set up here.", 'You can buy or restore once'],
   blocked: [at('/blocked'), '/blocks', 'Nobody is blocked', SAVED_COPY],
+  'past matches': [at('/past-matches'), '/matches/past', 'No past matches', SAVED_COPY],
   reports: [at('/moderation', moderator), '/moderation/reports', 'No open reports', SAVED_COPY],
 };
 

@@ -6,6 +6,7 @@ export const LIMITS = {
   cityLength: 80,
   noteLength: 60,
   reportNoteLength: 1000,
+  reportedMessages: 20,
   messageLength: 2000,
   photos: 6,
   photoBytes: 15_000_000,

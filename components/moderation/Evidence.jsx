@@ -12,6 +12,7 @@ const FIELD_LABELS = {
   city: 'City',
   bio: 'Bio',
   note: "Tonight's note",
+  messages: 'Their latest messages to the reporter',
   body: 'Message',
   title: 'Title',
   placeName: 'Place',

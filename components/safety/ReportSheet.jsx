@@ -30,6 +30,7 @@ export function ReportSheet({ title, targetType, firstName, blocking, onSend, on
     >
       <Text>
         {`A moderator reads every report, and ${firstName} isn't told who sent it. You won't see this ${targetType} again.`}
+        {targetType === 'profile' && ' If you matched, their latest messages to you go with the report.'}
       </Text>
       <ChipGroup
         label="What happened?"

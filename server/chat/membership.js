@@ -2,7 +2,7 @@ import { DAY_MS } from '@tonight/rules/durations';
 
 import { afterCommit } from '../platform/database/transaction.js';
 
-const CLOSED_KEPT_MS = 30 * DAY_MS;
+export const CLOSED_KEPT_MS = 30 * DAY_MS;
 const ERASE_BATCH = 20;
 
 export const currentSeats = (db) =>

@@ -37,7 +37,8 @@ const privacy = ({ oidcIssuer, mapboxToken, sentryDsn }) => ({
     'You are in no feed until you go on. While you are on, members who are also on, up to 50 km away, can see your first name, age, photos, bio, city, intents, note and rough distance. In Travel Mode they see your dates in place of a distance.',
     'Your matches, and the people in your squads and plans, can open your profile even when you are off. Anyone who can see a plan that you host or have joined sees your first name and photo on it.',
     'Other members never see your email address, date of birth, position or preferences.',
-    "Moderators see what was reported, the reporter's note, and the reported member's name, age, photo and earlier decisions. The reported member isn't told who sent a report.",
+    "Moderators see what was reported, the reporter's note, and the reported member's name, age, photo and earlier decisions. A report of a match's profile includes their latest messages to the reporter. The reported member isn't told who sent a report.",
+    'For 30 days after a match ends, the other person still sees your first name and the date of the match, so that they can report you.',
   ],
   'Other companies': [
     "Tonight has no advertising or analytics, and your data isn't sold. Sign-in codes pass through the operator's mail provider. Translation and drafts run on your device, and send no text anywhere.",

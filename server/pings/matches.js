@@ -17,13 +17,15 @@ export async function createMatch(app, tx, memberIds) {
   const now = app.clock.now();
   const [userA, userB] = memberIds.toSorted();
   const chatId = await createChat(tx, { kind: 'match', memberIds, now });
+  const people = await tx.selectFrom('listedMembers').selectAll().where('id', 'in', memberIds).execute();
+  const [nameA, nameB] = [userA, userB].map((id) => people.find((person) => person.id === id)?.name);
   const match = await tx
     .insertInto('matches')
-    .values({ userA, userB, chatId, createdAt: now })
+    .values({ userA, userB, nameA, nameB, chatId, createdAt: now })
     .returning(['id', 'chatId'])
     .executeTakeFirst();
 
-  for (const person of await tx.selectFrom('listedMembers').selectAll().where('id', 'in', memberIds).execute()) {
+  for (const person of people) {
     const others = memberIds.filter((id) => id !== person.id);
     afterCommit(tx, () => app.sockets.tell(others, 'match:new', { ...match, person: personView(app, person) }));
   }

@@ -34,7 +34,7 @@ export async function describeRoutes(app) {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Tonight', version: '1.0.0' },
+      info: { title: 'Tonight', version: '1.1.0' },
       components: { securitySchemes: { session: BEARER, operator: BEARER } },
     },
     transform,

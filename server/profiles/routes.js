@@ -9,6 +9,7 @@ import { z } from 'zod';
 import { listedMemberFor } from './people.js';
 import { saveProfile } from './save.js';
 import { meReply, readMe } from '../accounts/me.js';
+import { latestMessages } from '../chat/latestMessages.js';
 import { photoLink } from '../photos/links.js';
 import { storedPingState } from '../pings/pairs.js';
 import { notFound } from '../platform/refusal.js';
@@ -63,12 +64,12 @@ export default async function profileRoutes(app) {
 
   // Anyone whose id the reporter holds: a report must still work after a block, an unmatch or the end of the night.
   app.reportTargets.profile = async (tx, reporterId, targetId) => {
-    const evidence = await tx
+    const profile = await tx
       .selectFrom('profiles')
       .leftJoin('statuses', 'statuses.userId', 'profiles.userId')
       .select(['name', 'bio', 'photoKeys', 'city', 'note'])
       .where('profiles.userId', '=', targetId)
       .executeTakeFirst();
-    return evidence && { accusedId: targetId, evidence };
+    return profile && { accusedId: targetId, evidence: { ...profile, ...(await latestMessages(tx, reporterId, targetId)) } };
   };
 }

@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { blockMember, blockedBy, liftBlock } from './blocks.js';
 import { pageQuery, pageReply } from './paging.js';
+import { pastMatchReply, pastMatchesOf } from './pastMatches.js';
 import { fileReport } from './reports.js';
 import { personReply } from '../profiles/people.js';
 
@@ -31,6 +32,12 @@ export default async function safetyRoutes(app) {
     await liftBlock(app, member.id, params.userId);
     return {};
   });
+
+  app.get(
+    '/matches/past',
+    { schema: { querystring: pageQuery, response: { 200: pageReply('people', pastMatchReply) } } },
+    ({ member, query }) => pastMatchesOf(app, member.id, query.cursor),
+  );
 
   app.post('/reports', { schema: { body: reportSchema } }, async ({ member, body }) => {
     await app.limit(REPORTS, member.id);

@@ -102,4 +102,7 @@ test('what version 1.0.0 stored is whole, in order and in use after an upgrade',
       ],
     ],
   );
+
+  await bea.ok.post('/blocks', { userId: (await ana.ok.get('/me')).id });
+  assert.deepEqual(namesOf((await ana.ok.get('/matches/past')).people), ['Bea']);
 });

@@ -33,6 +33,7 @@ export const ROUTES = {
         '/pings',
         '/chats',
         '/blocks',
+        '/matches/past',
         '/plans',
       ].map((path) => `GET ${path}`),
       ...['/plans/mine', '/squads', '/billing/entitlement', '/models', '/models/files/:sha256'].map(

@@ -1,0 +1,1 @@
+export { PastMatchesScreen as default } from '@/components/settings/PastMatchesScreen';
