@@ -26,7 +26,9 @@ test('a match who blocks the member is reported from Past matches, and the moder
   await sendReport(page, 'Report Bea');
   await expect(page.getByText('No past matches')).toBeVisible();
 
-  const queue = await open(await server.member({ email: 'moderator@example.com', step: 'age' }), { path: '/moderation' });
+  const queue = await open(await server.member({ email: 'moderator@example.com', step: 'age' }), {
+    path: '/moderation',
+  });
   await expect(queue.getByText('A sample of something nasty')).toBeVisible();
   await checkScreen(queue, 'report-with-messages');
 });

@@ -49,7 +49,12 @@ export function YouScreen() {
       </Group>
       <Group label="Safety">
         <LinkRow to="/blocked" icon="ban-outline" title="Blocked people" />
-        <LinkRow to="/past-matches" icon="time-outline" title="Past matches" subtitle="Report someone whose chat has gone" />
+        <LinkRow
+          to="/past-matches"
+          icon="time-outline"
+          title="Past matches"
+          subtitle="Report someone whose chat has gone"
+        />
         {me.moderator && (
           <LinkRow to="/moderation" icon="flag-outline" title="Reports queue" subtitle="For moderators" />
         )}

@@ -70,6 +70,8 @@ export default async function profileRoutes(app) {
       .select(['name', 'bio', 'photoKeys', 'city', 'note'])
       .where('profiles.userId', '=', targetId)
       .executeTakeFirst();
-    return profile && { accusedId: targetId, evidence: { ...profile, ...(await latestMessages(tx, reporterId, targetId)) } };
+    return (
+      profile && { accusedId: targetId, evidence: { ...profile, ...(await latestMessages(tx, reporterId, targetId)) } }
+    );
   };
 }

@@ -56,7 +56,10 @@ describe('every route and socket event', () => {
     }
     for (const route of routesOf('own')) {
       const { status, body } = await callRoute(caller, route, things);
-      assert.ok(status < 500 && (LISTS_OF_THE_HIDDEN.includes(route) || !JSON.stringify(body).includes(things.person)), route);
+      assert.ok(
+        status < 500 && (LISTS_OF_THE_HIDDEN.includes(route) || !JSON.stringify(body).includes(things.person)),
+        route,
+      );
     }
     for (const route of routesOf('moderator'))
       assert.equal((await callRoute(caller, route, things)).status, 403, route);
@@ -75,7 +78,9 @@ describe('every route and socket event', () => {
     assert.equal((await owner.get(`/people/${id}`)).status, 404);
     assert.equal((await owner.post('/pings', { toId: id })).status, 404);
     assert.equal((await owner.say(things.chat, 'Still there?')).error.code, 'not_found');
-    for (const route of routesOf('own', 'theirs').filter((name) => name.startsWith('GET') && !LISTS_OF_THE_HIDDEN.includes(name))) {
+    for (const route of routesOf('own', 'theirs').filter(
+      (name) => name.startsWith('GET') && !LISTS_OF_THE_HIDDEN.includes(name),
+    )) {
       assert.ok(!JSON.stringify((await callRoute(owner, route, things)).body).includes(id), route);
     }
   }
