@@ -44,19 +44,6 @@ test('a provider sign-in finishes even if the system ended the app meanwhile', a
   expect(await screen.findByText('When were you born?')).toBeOnTheScreen();
 });
 
-test('someone who has blocked the member can be reported from Past matches', async () => {
-  const at = freshPlace();
-  const [ana, ben] = [await server.member({ name: 'Ana', at }), await server.member({ name: 'Ben', at })];
-  await matchUp(ana, ben);
-  await ben.ok.post('/blocks', { userId: ana.id });
-  await openApp(ana, { path: '/past-matches' });
-  await press('Report Ben');
-  await press('Spam', 'radio');
-  await press('Send report');
-  await screen.findByText('No past matches');
-  expect((await ana.ok.get('/matches/past')).people).toEqual([]);
-});
-
 test('the You tab unblocks, opens the legal pages and signs out', async () => {
   const [ana, ben] = [await server.member({ name: 'Ana Sample' }), await server.member({ name: 'Ben' })];
   await ana.ok.post('/blocks', { userId: ben.id });
@@ -95,4 +82,17 @@ test('a moderator with no profile suspends and reinstates', async () => {
   await press('Yes, reinstate');
   await screen.findByText('Nobody is suspended');
   expect((await ben.get('/me')).status).toBe(200);
+});
+
+test('someone who has blocked the member can be reported from Past matches', async () => {
+  const at = freshPlace();
+  const [ana, ben] = [await server.member({ name: 'Ana', at }), await server.member({ name: 'Ben', at })];
+  await matchUp(ana, ben);
+  await ben.ok.post('/blocks', { userId: ana.id });
+  await openApp(ana, { path: '/past-matches' });
+  await press('Report Ben');
+  await press('Spam', 'radio');
+  await press('Send report');
+  await screen.findByText('No past matches');
+  expect((await ana.ok.get('/matches/past')).people).toEqual([]);
 });
