@@ -4,7 +4,7 @@ import { messageView } from './messageView.js';
 import { audienceOf, requireChat } from './visibility.js';
 import { assertInGoodStanding } from '../accounts/access.js';
 import { afterCommit, inTransaction, lockMembers } from '../platform/database/transaction.js';
-import { invalid } from '../platform/refusal.js';
+import { Refusal, invalid } from '../platform/refusal.js';
 import { sendableVideo } from '../videos/library.js';
 
 const SENDER_NAME = sql`(select name from profiles where user_id = sender_id)`.as('senderName');
@@ -33,7 +33,7 @@ export function postMessage(app, senderId, { videoKey, ...outgoing }) {
     // A block, an unmatch and a suspension lock the sender too, so none can slip in after the checks.
     await lockMembers(tx, [senderId]);
     await requireChat(tx, senderId, chatId).catch(async (error) => {
-      await assertInGoodStanding(tx, senderId);
+      if (error instanceof Refusal) await assertInGoodStanding(tx, senderId);
       throw error;
     });
 

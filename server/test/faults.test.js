@@ -74,8 +74,10 @@ describe('faults lose nothing that was acknowledged', () => {
     await writer.progress();
     const ballast = join(DATA_DIR, 'ballast');
     await assert.rejects(writeFile(ballast, Buffer.alloc(100 * 2 ** 20)), { code: 'ENOSPC' });
-    // Its log now needs a new file, which makes PostgreSQL abort.
-    await sql`select pg_switch_wal()`.execute(server.app().db).catch(() => {});
+    // Its log now needs a new file, which makes PostgreSQL abort. The writers may be refused before they log anything.
+    await sql`select pg_switch_wal(), pg_logical_emit_message(true, 'test', 'filler')`
+      .execute(server.app().db)
+      .catch(() => {});
     await eventually(() => writer.refusals.length && server.logs.join().includes('will start again'), 90_000);
     assert.equal((await bea.upload('/media/photo', await plainPhoto())).status, 503);
 
