@@ -154,3 +154,18 @@ test("unused videos and a deleted member's are erased, unless an open report hol
   await moderator.ok.post(`/moderation/reports/${id}`, { action: 'dismiss' });
   assert.deepEqual(await storedAfterJobs(), [false, false, false]);
 });
+
+test("a profile report carries the match's latest video, and holds it after the chat is erased", async () => {
+  const { ana, bea, chatId } = await matchedPair(server);
+  const clip = await makeClip(1);
+  const [earlier, latest] = [await sendClip(ana, chatId, clip), await sendClip(ana, chatId, clip)];
+  await ana.ok.post('/blocks', { userId: bea.id });
+  await bea.ok.post('/reports', { targetType: 'profile', targetId: ana.id, reason: 'sexual_content' });
+  server.clock.advance(31 * DAY_MS);
+  for (const job of ['erase closed chats', 'erase unused videos']) await server.app().jobs.run(job);
+
+  assert.deepEqual([await isStored(earlier.videoKey), await isStored(latest.videoKey)], [false, true]);
+  const moderator = await server.member({ email: 'moderator@example.com', step: 'age' });
+  const { reports } = await moderator.ok.get('/moderation/reports');
+  assert.ok(reports.find(({ targetId }) => targetId === ana.id).evidence.videoUrl.includes(latest.videoKey));
+});
